@@ -1,0 +1,24 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from teeyori.models.base import Base, UserReference
+
+
+class UploadType(StrEnum):
+    PROFILE = "profile"
+    POST = "post"
+    DOCUMENT = "document"
+    SELFIE = "selfie"
+
+
+class Upload(Base):
+    __tablename__ = "uploads"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    owner_id: Mapped[UserReference] = mapped_column(index=True)
+    upload_type: Mapped[UploadType]
+    created_at: Mapped[datetime]
+    # Null while a profile, post or pending verification request uses the upload.
+    expires_at: Mapped[datetime | None] = mapped_column(index=True)
