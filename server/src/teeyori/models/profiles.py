@@ -1,9 +1,12 @@
 from datetime import date, datetime
 from enum import StrEnum
+from uuid import UUID
 
+from sqlalchemy import Dialect, ForeignKeyConstraint, Index, Integer, TypeDecorator
 from sqlalchemy.orm import Mapped, mapped_column
 
-from teeyori.models.base import Base, UserReference
+from teeyori.models.base import Base
+from teeyori.models.users import UserStatus
 
 
 class Gender(StrEnum):
@@ -37,10 +40,49 @@ class Visibility(StrEnum):
     PAUSED = "paused"
 
 
+class PurposeMask(TypeDecorator[list[Purpose]]):
+    """Purposes as an integer, which an index can cover. Bit n is the nth member of `Purpose`."""
+
+    impl = Integer
+    cache_ok = True
+
+    def process_bind_param(self, value: list[Purpose] | None, dialect: Dialect) -> int | None:
+        if value is None:
+            return None
+        return sum(1 << index for index, purpose in enumerate(Purpose) if purpose in value)
+
+    def process_result_value(self, value: int | None, dialect: Dialect) -> list[Purpose] | None:
+        if value is None:
+            return None
+        return [purpose for index, purpose in enumerate(Purpose) if value & (1 << index)]
+
+
 class Profile(Base):
     __tablename__ = "profiles"
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["user_id", "account_status"], ["users.id", "users.status"], onupdate="CASCADE"
+        ),
+        # Covers every column that candidate ranking reads.
+        Index(
+            "ix_profiles_ranking",
+            "prefecture",
+            "skill_level",
+            "user_id",
+            "gender",
+            "birth_date",
+            "average_score",
+            "verification",
+            "purposes",
+            "account_status",
+            "visibility",
+            "last_active_at",
+        ),
+    )
 
-    user_id: Mapped[UserReference] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+    # A copy of `User.status`, kept current by the foreign key, so that a scan needs no join.
+    account_status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
     gender: Mapped[Gender]
     birth_date: Mapped[date]
     prefecture: Mapped[str]
@@ -49,7 +91,7 @@ class Profile(Base):
     verification: Mapped[VerificationState] = mapped_column(default=VerificationState.NONE)
     visibility: Mapped[Visibility] = mapped_column(default=Visibility.EVERYONE)
     last_active_at: Mapped[datetime]
-    purposes: Mapped[list[str]]
+    purposes: Mapped[list[Purpose]] = mapped_column(PurposeMask)
     years_playing: Mapped[int]
     nickname: Mapped[str]
     bio: Mapped[str]
