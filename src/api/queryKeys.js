@@ -1,0 +1,19 @@
+/**
+ * The root key of each resource. A feature appends its parameters, as in
+ * `[...queryKeys.profiles, userId]`, and any feature may invalidate a root.
+ */
+export const queryKeys = {
+  me: ['me'],
+  availability: ['availability'],
+  blocks: ['blocks'],
+  candidates: ['candidates'],
+  likes: ['likes'],
+  matches: ['matches'],
+  messages: ['messages'],
+  notificationPreferences: ['notificationPreferences'],
+  posts: ['posts'],
+  profiles: ['profiles'],
+  rounds: ['rounds'],
+  subscription: ['subscription'],
+  verification: ['verification'],
+};
