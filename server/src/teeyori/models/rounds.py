@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -31,7 +31,7 @@ class CostSplit(StrEnum):
 
 class Round(Base):
     __tablename__ = "rounds"
-    __table_args__ = (Index(None, "state", "starts_at"),)
+    __table_args__ = (Index(None, "reminded_at", "starts_at"),)
 
     id: Mapped[UuidPrimaryKey]
     match_id: Mapped[UUID] = mapped_column(ForeignKey("matches.id"), index=True)
@@ -44,8 +44,15 @@ class Round(Base):
     # Null means the clubhouse, which each member reads in their own language.
     meeting_point: Mapped[str | None]
     cost_split: Mapped[CostSplit]
-    # The availability that accepting cleared and that canceling restores.
-    proposer_cleared_slot: Mapped[Slot | None]
-    invitee_cleared_slot: Mapped[Slot | None]
     created_at: Mapped[datetime]
     reminded_at: Mapped[datetime | None]
+
+
+class ClearedAvailability(Base):
+    """A slot that accepting a round cleared. Canceling the day's last round restores it."""
+
+    __tablename__ = "cleared_availability"
+
+    user_id: Mapped[UserReference] = mapped_column(primary_key=True)
+    day: Mapped[date] = mapped_column(primary_key=True, index=True)
+    slot: Mapped[Slot]

@@ -1,6 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from teeyori.models.base import Base, UserReference
@@ -21,12 +22,13 @@ class SubscriptionState(StrEnum):
 
 class Subscription(Base):
     __tablename__ = "subscriptions"
+    __table_args__ = (Index(None, "state", "current_period_end"),)
 
     user_id: Mapped[UserReference] = mapped_column(primary_key=True)
     provider_sub_id: Mapped[str]
     plan: Mapped[Plan]
     state: Mapped[SubscriptionState]
-    current_period_end: Mapped[datetime] = mapped_column(index=True)
+    current_period_end: Mapped[datetime]
     last_event_at: Mapped[datetime]
 
 

@@ -1,0 +1,32 @@
+from datetime import datetime
+
+from teeyori.adapters.billing import BillingEventType
+from teeyori.models.subscriptions import Subscription, SubscriptionState
+
+PAID_STATES = frozenset({SubscriptionState.ACTIVE, SubscriptionState.CANCELED_ACTIVE})
+
+
+def has_premium(subscription: Subscription | None, now: datetime) -> bool:
+    return (
+        subscription is not None
+        and subscription.state in PAID_STATES
+        and now < subscription.current_period_end
+    )
+
+
+def get_next_state(
+    state: SubscriptionState | None, event_type: BillingEventType
+) -> SubscriptionState:
+    """Return the state after an event. `state` is None before a member's first event."""
+    match event_type:
+        case BillingEventType.PAYMENT_SUCCEEDED:
+            return SubscriptionState.ACTIVE
+        case BillingEventType.CANCELED:
+            # A cancellation without a state arrived before its payment event, so it was paid.
+            is_paid = state is None or state in PAID_STATES
+            return SubscriptionState.CANCELED_ACTIVE if is_paid else SubscriptionState.EXPIRED
+        case BillingEventType.RENEWAL_FAILED:
+            has_expired = state == SubscriptionState.EXPIRED
+            return SubscriptionState.EXPIRED if has_expired else SubscriptionState.PAST_DUE
+        case BillingEventType.PERIOD_ENDED:
+            return SubscriptionState.EXPIRED
