@@ -1,11 +1,13 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+/** @type {import('@react-native/metro-config').MetroConfig} */
+const config = {
+  resolver: {
+    // Metro would otherwise crawl and watch the server's packages and data.
+    blockList: [defaultConfig.resolver.blockList, /[/\\]server[/\\]\.(venv|data)([/\\]|$)/].flat(),
+  },
+};
+
+module.exports = mergeConfig(defaultConfig, config);

@@ -1,0 +1,23 @@
+import { cleanup, configure } from '@testing-library/react-native/pure';
+import failOnConsole from 'jest-fail-on-console';
+
+// Each mock is the one that its library publishes.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// The library's own cleanup yields to the event loop first. A pending timer could then update a
+// component outside act(), and the warning would fail a test that has already passed.
+afterEach(cleanup);
+
+// A call of console.error or console.warn fails the test.
+failOnConsole();
