@@ -1,0 +1,73 @@
+"""Reads and edits calendars. Every edit also updates the member's `AvailabilityMask` rows."""
+
+from collections.abc import Collection
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import delete, insert, select
+from sqlalchemy.orm import Session
+
+from teeyori.core.database import lock_users
+from teeyori.features.availability.masks import build_slot_masks, list_periods
+from teeyori.features.availability.rules import get_last_overlap_day, intersect_slots
+from teeyori.features.availability.schemas import AvailableDay
+from teeyori.models.availability import Availability, AvailabilityMask, Slot
+
+
+def load_slots_by_day(
+    session: Session, user_id: UUID, first_day: date = date.min, last_day: date = date.max
+) -> dict[date, Slot]:
+    """Return the marked days of `user_id` from `first_day` through `last_day`, in date order."""
+    rows = session.execute(
+        select(Availability.day, Availability.slot)
+        .where(Availability.user_id == user_id, Availability.day.between(first_day, last_day))
+        .order_by(Availability.day)
+    )
+    return {row.day: row.slot for row in rows}
+
+
+def load_overlapping_days(
+    session: Session, viewer_id: UUID, user_ids: Collection[UUID], today: date
+) -> dict[UUID, list[AvailableDay]]:
+    """Return, for each of `user_ids`, the slots shared with `viewer_id` in the next 30 days."""
+    viewer_slots = load_slots_by_day(session, viewer_id, today, get_last_overlap_day(today))
+    rows = session.execute(
+        select(Availability.user_id, Availability.day, Availability.slot)
+        .where(Availability.user_id.in_(user_ids), Availability.day.in_(viewer_slots))
+        .order_by(Availability.day)
+    )
+    overlapping_days: dict[UUID, list[AvailableDay]] = {user_id: [] for user_id in user_ids}
+    for user_id, day, slot in rows:
+        if shared_slot := intersect_slots(viewer_slots[day], slot):
+            overlapping_days[user_id].append(AvailableDay(day=day, slot=shared_slot))
+    return overlapping_days
+
+
+def set_availability(session: Session, user_id: UUID, day: date, slot: Slot) -> None:
+    lock_users(session, user_id)
+    session.merge(Availability(user_id=user_id, day=day, slot=slot))
+    update_masks(session, user_id, day)
+
+
+def clear_availability(session: Session, user_id: UUID, day: date) -> Slot | None:
+    """Unmark `day`, and return the slot that it had."""
+    lock_users(session, user_id)
+    cleared_slot = session.scalar(
+        delete(Availability).filter_by(user_id=user_id, day=day).returning(Availability.slot)
+    )
+    update_masks(session, user_id, day)
+    return cleared_slot
+
+
+def update_masks(session: Session, user_id: UUID, day: date) -> None:
+    """Rebuild the masks of `user_id` that contain `day`. A period without a day has no row."""
+    slots_by_day = load_slots_by_day(session, user_id)
+    for period in list_periods(day):
+        session.execute(delete(AvailabilityMask).filter_by(period=period, user_id=user_id))
+        am_mask, pm_mask = build_slot_masks(slots_by_day, period)
+        if am_mask or pm_mask:
+            session.execute(
+                insert(AvailabilityMask).values(
+                    period=period, user_id=user_id, am_mask=am_mask, pm_mask=pm_mask
+                )
+            )
