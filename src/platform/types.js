@@ -52,7 +52,8 @@
  */
 
 /**
- * Both methods reject on any other failure, such as an unreadable file.
+ * Both methods reject on any other failure, such as an unreadable file. Do not call them while a
+ * native modal is closing: iOS would dismiss the picker with it.
  *
  * @typedef {object} ImagePicker
  * @property {(options: {cameraType: 'front' | 'back'}) => Promise<ImagePickerResult>} takePhoto
@@ -116,7 +117,7 @@
  * @typedef {object} NetworkStatus
  * @property {(listener: (isOnline: boolean) => void) => Unsubscribe} onChange Also reports the
  *   current status, as soon as it is known.
- * @property {() => Promise<void>} refreshStatus Checks reachability now.
+ * @property {() => Promise<void>} refreshStatus Starts a reachability check now.
  */
 
 /**
