@@ -2,7 +2,13 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/ja';
 
-import { countDaysBetween, getJapanClockTime, getJapanDay, getToday, parseDay } from '../utils/days';
+import {
+  countDaysBetween,
+  getJapanClockTime,
+  getJapanDay,
+  getToday,
+  parseDay,
+} from '../utils/days';
 import { i18n } from './i18n';
 
 const DAYS_PER_WEEK = 7;
@@ -13,7 +19,9 @@ const MINUTES_PER_HOUR = 60;
  * @param {'weekday'|'dayOfMonth'|'short'|'monthDay'|'medium'|'long'|'full'|'month'} [format]
  */
 export function formatDay(day, format = 'medium') {
-  return parseDay(day).locale(i18n.language).format(i18n.t(`dayFormats.${format}`));
+  return parseDay(day)
+    .locale(i18n.language)
+    .format(i18n.t(`dayFormats.${format}`));
 }
 
 export function formatTime(instant) {

@@ -1,15 +1,13 @@
 // Hermes has no `Intl.PluralRules`, which i18next requires.
 import 'intl-pluralrules';
 
-import { createInstance } from 'i18next';
+import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from './locales/en';
 import { ja } from './locales/ja';
 
 export const NAMESPACES = Object.keys(en);
-
-export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
   resources: { en, ja },
@@ -20,3 +18,5 @@ i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would show as entities.
   interpolation: { escapeValue: false },
 });
+
+export { i18n };

@@ -9,6 +9,9 @@ const sharedColors = {
   verified: '#1A9A66',
   onFill: '#FFFFFF',
   fieldBorder: '#8F8A96',
+  inverseAccent: '#FF9DAD',
+  inverseSuccess: '#6FD6A0',
+  backdrop: '#000000',
   scrim: '#140E18',
   photoOverlay: 'rgba(20, 14, 24, 0.6)',
   photoTag: 'rgba(255, 255, 255, 0.18)',
@@ -33,7 +36,6 @@ export const lightColors = {
   danger: '#B3261E',
   dangerTint: '#FDECEA',
   inverse: '#1F1B24',
-  inverseAccent: '#FF9DAD',
 };
 
 export const darkColors = {
@@ -54,7 +56,6 @@ export const darkColors = {
   danger: '#FF8A80',
   dangerTint: '#3D1B19',
   inverse: '#3D3845',
-  inverseAccent: '#FF9DAD',
 };
 
 /** Foreground and background colour tokens of each tone. */

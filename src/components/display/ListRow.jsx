@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../theme';
+import { Icon } from '../basics/Icon';
+import { IconTile } from '../basics/IconTile';
+import { Text } from '../basics/Text';
+import { Touchable } from '../buttons/Touchable';
+
+/** With `onPress` the row is a button and ends in a chevron, unless `right` replaces it. */
+export function ListRow({
+  title,
+  description,
+  value,
+  icon,
+  tone,
+  left,
+  right,
+  onPress,
+  isDisabled = false,
+  ...touchableProps
+}) {
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : left}
+      <View style={styles.texts}>
+        <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {Boolean(description) && (
+          <Text variant="small" color="textMuted">
+            {description}
+          </Text>
+        )}
+      </View>
+      {Boolean(value) && (
+        <Text variant="small" color="textMuted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {right}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={[title, description, value].filter(Boolean).join(', ')}
+      onPress={onPress}
+      isDisabled={isDisabled}
+      style={[styles.row, isDisabled && styles.disabled]}
+      {...touchableProps}
+    >
+      {content}
+      {!right && <Icon name="chevron-right" size={22} color="textMuted" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  disabled: { opacity: 0.5 },
+  texts: { flex: 1 },
+  value: { maxWidth: '38%' },
+});

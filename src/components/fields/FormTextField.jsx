@@ -1,0 +1,19 @@
+import { useController } from 'react-hook-form';
+
+import { TextField } from './TextField';
+
+/** A `TextField` bound to the react-hook-form field `name`. */
+export function FormTextField({ control, name, ...fieldProps }) {
+  const { field, fieldState } = useController({ control, name });
+
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...fieldProps}
+    />
+  );
+}
