@@ -7,6 +7,11 @@ from sqlalchemy.orm import Mapped, mapped_column
 from teeyori.models.base import Base, UserReference
 
 
+class Language(StrEnum):
+    ENGLISH = "en"
+    JAPANESE = "ja"
+
+
 class NotificationType(StrEnum):
     LIKE = "like"
     MATCH = "match"
@@ -25,6 +30,7 @@ class PushToken(Base):
     auth_session_id: Mapped[UUID] = mapped_column(
         ForeignKey("auth_sessions.id", ondelete="CASCADE"), index=True
     )
+    language: Mapped[Language]
 
 
 class NotificationOptOut(Base):

@@ -2,6 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import uuid4
 
+from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from teeyori.models.base import Base, UserReference, UuidPrimaryKey
@@ -22,6 +23,8 @@ class User(Base):
     """An account. The row outlives deletion, anonymized, because messages refer to it."""
 
     __tablename__ = "users"
+    # Referenced by the foreign key of `Profile.account_status`.
+    __table_args__ = (UniqueConstraint("id", "status"),)
 
     id: Mapped[UuidPrimaryKey]
     auth_id: Mapped[str] = mapped_column(unique=True, default=lambda: uuid4().hex)

@@ -1,0 +1,92 @@
+"""Transactions. Each one opens, commits and closes inside one synchronous call."""
+
+import logging
+import threading
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import UUID
+
+from sqlalchemy import exc, select
+from sqlalchemy.orm import Session
+
+from teeyori.core.engine import create_database_engine
+from teeyori.core.errors import UnavailableError
+from teeyori.core.events import EventPublisher, get_queued_events
+from teeyori.core.settings import Settings
+from teeyori.models.users import User
+
+logger = logging.getLogger(__name__)
+
+
+class Database:
+    def __init__(self, settings: Settings, publisher: EventPublisher) -> None:
+        self.engine = create_database_engine(settings)
+        self.publisher = publisher
+        self._write_engine = self.engine.execution_options(is_writer=True)
+        self._write_lock = threading.Lock()
+        self._timeout_seconds = settings.database_timeout_seconds
+
+    @contextmanager
+    def begin_read(self) -> Iterator[Session]:
+        """Open a transaction that is never committed and does not wait for writers."""
+        with translate_database_errors(), Session(self.engine) as session:
+            yield session
+
+    @contextmanager
+    def begin_write(self) -> Iterator[Session]:
+        """Open a transaction; at the end of the block, commit it and publish its queued events.
+
+        An exception rolls the transaction back and discards the events. Do not nest calls.
+        """
+        with (
+            translate_database_errors(),
+            self._serialize_sqlite_writers(),
+            Session(self._write_engine, expire_on_commit=False) as session,
+        ):
+            yield session
+            session.commit()
+            self.publisher.publish(get_queued_events(session))
+
+    @contextmanager
+    def _serialize_sqlite_writers(self) -> Iterator[None]:
+        """Queue this process's writers. SQLite's own lock is polled, which starves some of them."""
+        if self.engine.dialect.name != "sqlite":
+            yield
+            return
+        if not self._write_lock.acquire(timeout=self._timeout_seconds):
+            raise UnavailableError(
+                "database_unavailable",
+                f"the database write lock was not free within {self._timeout_seconds} seconds",
+            )
+        try:
+            yield
+        finally:
+            self._write_lock.release()
+
+
+@contextmanager
+def translate_database_errors() -> Iterator[None]:
+    try:
+        yield
+    except (exc.OperationalError, exc.TimeoutError) as error:
+        logger.exception("a database operation failed")
+        raise UnavailableError(
+            "database_unavailable", "the database is locked, full or unreachable"
+        ) from error
+
+
+def lock_users(session: Session, *user_ids: UUID) -> None:
+    """Lock the rows of `user_ids` until the transaction ends. Call it before a read-check-write.
+
+    Locking in id order prevents deadlocks. SQLite has no row locks and needs none, because its
+    write transactions run one at a time.
+    """
+    if session.get_bind().dialect.name == "sqlite":
+        return
+    # FOR NO KEY UPDATE does not block other transactions' inserts that refer to these users.
+    session.execute(
+        select(User.id)
+        .where(User.id.in_(user_ids))
+        .order_by(User.id)
+        .with_for_update(key_share=True)
+    )

@@ -1,0 +1,38 @@
+import hmac
+from pathlib import Path
+from typing import Literal
+
+from pydantic import Field, PositiveFloat, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import URL, make_url
+
+
+class Settings(BaseSettings):
+    """Configuration, read from environment variables with the prefix `TEEYORI_`."""
+
+    model_config = SettingsConfigDict(
+        env_prefix="TEEYORI_", env_ignore_empty=True, frozen=True, hide_input_in_errors=True
+    )
+
+    secret_key: SecretStr = Field(min_length=32)
+    data_directory: Path = Path("data")
+    database_url: str | None = Field(default=None, repr=False)
+    # Shorter than the app's 10-second request timeout, so that the app receives the 503.
+    database_timeout_seconds: PositiveFloat = 8
+    redis_url: str | None = Field(default=None, repr=False)
+    smtp_host: str = "localhost"
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: str | None = Field(default=None, repr=False)
+    mail_from: str = "Teeyori <no-reply@localhost>"
+
+    def get_database_url(self) -> URL:
+        """Return `database_url`, or by default the URL of a SQLite file in `data_directory`."""
+        if self.database_url:
+            return make_url(self.database_url)
+        return URL.create("sqlite", database=str(self.data_directory / "teeyori.sqlite3"))
+
+    def derive_key(self, purpose: str) -> bytes:
+        """Return a 32-byte key for `purpose`, so that no two uses of `secret_key` share a key."""
+        return hmac.digest(self.secret_key.get_secret_value().encode(), purpose.encode(), "sha256")

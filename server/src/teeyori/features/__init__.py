@@ -1,0 +1,1 @@
+"""One package per feature. `pyproject.toml` lists the order in which they may import."""

@@ -1,0 +1,3 @@
+from teeyori.core.scheduler import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,64 @@
+"""Encoding of the access and refresh tokens, which are JSON Web Tokens."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from enum import StrEnum
+from uuid import UUID
+
+import jwt
+
+from teeyori.core.settings import Settings
+from teeyori.features.auth.errors import InvalidTokenError
+
+
+class TokenType(StrEnum):
+    ACCESS = "access"
+    REFRESH = "refresh"
+
+
+TOKEN_LIFETIMES = {
+    TokenType.ACCESS: timedelta(minutes=15),
+    TokenType.REFRESH: timedelta(days=30),
+}
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    auth_id: str
+    auth_session_id: UUID
+    refresh_generation: int
+
+
+def encode_token(
+    settings: Settings, token_type: TokenType, claims: TokenClaims, now: datetime
+) -> str:
+    payload = {
+        "sub": claims.auth_id,
+        "sid": str(claims.auth_session_id),
+        "generation": claims.refresh_generation,
+        "exp": now + TOKEN_LIFETIMES[token_type],
+    }
+    return jwt.encode(payload, get_signing_key(settings, token_type))
+
+
+def decode_token(
+    settings: Settings, token_type: TokenType, token: str, now: datetime
+) -> TokenClaims:
+    """Check the signature and the expiry of `token`. Revocation is the caller's to check."""
+    try:
+        payload = jwt.decode(
+            token,
+            get_signing_key(settings, token_type),
+            # PyJWT would compare `exp` with the system time instead of `now`.
+            options={"require": ["exp"], "verify_exp": False},
+        )
+    except jwt.InvalidTokenError as error:
+        raise InvalidTokenError from error
+    if payload["exp"] <= now.timestamp():
+        raise InvalidTokenError
+    return TokenClaims(payload["sub"], UUID(payload["sid"]), payload["generation"])
+
+
+def get_signing_key(settings: Settings, token_type: TokenType) -> jwt.Key:
+    """Return a separate key for each `token_type`, so that neither verifies as the other."""
+    return jwt.Key.load(settings.derive_key(f"{token_type}-token").hex(), "HS256")

@@ -1,0 +1,1 @@
+"""In-app and push notifications, push tokens and notification preferences."""

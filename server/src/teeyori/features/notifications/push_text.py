@@ -1,0 +1,43 @@
+from teeyori.adapters.push import PushMessage
+from teeyori.features.notifications.schemas import Notification, NotificationEvent
+from teeyori.models.notifications import Language, PushToken
+
+PUSH_TITLE = "Teeyori"
+
+PUSH_BODIES = {
+    Language.ENGLISH: {
+        NotificationEvent.LIKE: "{name} liked you.",
+        NotificationEvent.MATCH: "You matched with {name}.",
+        NotificationEvent.MESSAGE: "{name} sent you a message.",
+        NotificationEvent.ROUND_PROPOSED: "{name} invited you to a round.",
+        NotificationEvent.ROUND_ACCEPTED: "{name} accepted your invitation.",
+        NotificationEvent.ROUND_DECLINED: "{name} declined your invitation.",
+        # No name: a block, a suspension or an account deletion also cancels a round.
+        NotificationEvent.ROUND_CANCELED: "Your round was canceled.",
+        NotificationEvent.ROUND_REMINDER: "Your round with {name} is coming up.",
+        NotificationEvent.VERIFICATION_APPROVED: "Your identity is verified.",
+        NotificationEvent.VERIFICATION_REJECTED: "We couldn't verify your identity. See why.",
+    },
+    Language.JAPANESE: {
+        NotificationEvent.LIKE: "{name}さんからいいねが届きました。",
+        NotificationEvent.MATCH: "{name}さんとマッチしました。",
+        NotificationEvent.MESSAGE: "{name}さんからメッセージが届きました。",
+        NotificationEvent.ROUND_PROPOSED: "{name}さんからラウンドのお誘いが届きました。",
+        NotificationEvent.ROUND_ACCEPTED: "{name}さんとのラウンドが決まりました。",
+        NotificationEvent.ROUND_DECLINED: "{name}さんは今回のお誘いを見送りました。",
+        NotificationEvent.ROUND_CANCELED: "ラウンドがキャンセルされました。",
+        NotificationEvent.ROUND_REMINDER: "{name}さんとのラウンドが近づいています。",
+        NotificationEvent.VERIFICATION_APPROVED: "本人確認が完了しました。",
+        NotificationEvent.VERIFICATION_REJECTED: "本人確認ができませんでした。理由をご確認ください。",
+    },
+}
+
+
+def build_push_message(notification: Notification, push_token: PushToken) -> PushMessage:
+    body = PUSH_BODIES[push_token.language][notification.event]
+    return PushMessage(
+        token=push_token.token,
+        title=PUSH_TITLE,
+        body=body.format(name=notification.actor_nickname),
+        data=notification.model_dump(mode="json", exclude_none=True),
+    )

@@ -1,0 +1,66 @@
+"""Assembles and runs the server."""
+
+import socketio
+import uvicorn
+from fastapi import FastAPI
+
+from teeyori.adapters.bundle import Adapters
+from teeyori.core.console_files import ConsoleFiles
+from teeyori.core.context import Context
+from teeyori.core.database import Database
+from teeyori.core.error_handlers import register_error_handlers
+from teeyori.core.openapi import ERROR_RESPONSES, Application, get_operation_id
+from teeyori.core.publisher import Publisher
+from teeyori.core.rate_limiter import RateLimiter
+from teeyori.core.scheduler import run_scheduler
+from teeyori.core.settings import Settings
+from teeyori.core.socket_server import create_socket_server
+from teeyori.features.registry import JOBS, ROUTERS, SOCKET_HANDLER_REGISTRARS
+
+# The upload route sets its own, larger limit.
+MAXIMUM_BODY_BYTES = 64 * 1024
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    """Create the application: the HTTP API, the Socket.IO server and the moderator console."""
+    socket_server = create_socket_server(settings.redis_url)
+    publisher = Publisher(socket_server, adapters.push_sender)
+    context = Context(
+        settings=settings,
+        adapters=adapters,
+        database=Database(settings, publisher),
+        rate_limiter=RateLimiter(settings.redis_url),
+    )
+    app = Application(
+        title="Teeyori API",
+        lifespan=lambda _app: publisher.run(),
+        max_body_size=MAXIMUM_BODY_BYTES,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=get_operation_id,
+        # These pages would run a third party's scripts on the console's origin.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.context = context
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    for register_socket_handlers in SOCKET_HANDLER_REGISTRARS:
+        register_socket_handlers(socket_server, context)
+    app.mount("/socket.io", socketio.ASGIApp(socket_server))
+    app.mount("/console", ConsoleFiles())
+    return app
+
+
+def run_server(app: FastAPI, host: str, port: int) -> None:
+    """Serve `app` and run the scheduled jobs until SIGINT or SIGTERM."""
+    with run_scheduler(app.state.context, JOBS):
+        uvicorn.run(
+            app,
+            host=host,
+            port=port,
+            # Uvicorn's access log includes the query string, and so the signature of a photo URL.
+            access_log=False,
+            # Compression costs each socket far more memory than its short messages save.
+            ws_per_message_deflate=False,
+        )

@@ -1,0 +1,9 @@
+from teeyori.core.settings import Settings
+
+SECRET_KEY = "a-secret-key-that-only-the-tests-use"
+
+
+def build_settings(**overrides):
+    """Return settings whose database and Redis addresses never come from the environment."""
+    defaults = {"secret_key": SECRET_KEY, "database_url": None, "redis_url": None}
+    return Settings(**defaults | overrides)
