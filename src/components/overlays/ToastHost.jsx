@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -8,6 +9,7 @@ import { Text } from '../basics/Text';
 import { Touchable } from '../buttons/Touchable';
 
 const TONE_ICONS = { success: 'check-circle', error: 'alert-circle', info: 'information' };
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 // The library keeps a hidden toast mounted, where a screen reader would still find it.
 const toastConfig = {
@@ -17,8 +19,15 @@ const toastConfig = {
 /** Shows the toasts of `showToast`. Render it once, after `SheetHost`. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
 
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={insets.top + spacing.sm}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
+  );
 }
 
 function ToastMessage({ message, title, tone, icon = TONE_ICONS[tone], action, onHide }) {

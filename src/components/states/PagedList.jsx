@@ -46,7 +46,7 @@ export function PagedList({
           maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
           refreshControl={
             <RefreshControl
-              refreshing={isRefreshing && !query.isPaused}
+              refreshing={isRefreshing}
               onRefresh={refreshList}
               tintColor={colors.accent}
               colors={[colors.accent]}

@@ -14,6 +14,7 @@ import profile from './profile.json';
 import rounds from './rounds.json';
 import safety from './safety.json';
 import settings from './settings.json';
+import shell from './shell.json';
 import verification from './verification.json';
 
 export const ja = {
@@ -33,5 +34,6 @@ export const ja = {
   rounds,
   safety,
   settings,
+  shell,
   verification,
 };
