@@ -30,3 +30,7 @@ class Upload(Base):
     created_at: Mapped[datetime]
     # Null while a profile, post or pending verification request uses the upload.
     expires_at: Mapped[datetime | None] = mapped_column(index=True)
+
+    @property
+    def is_id_image(self) -> bool:
+        return self.upload_type in ID_IMAGE_TYPES

@@ -96,3 +96,7 @@ class Profile(Base):
     nickname: Mapped[str]
     bio: Mapped[str]
     photo_keys: Mapped[list[str]]
+
+    @property
+    def is_verified(self) -> bool:
+        return self.verification is VerificationState.APPROVED
