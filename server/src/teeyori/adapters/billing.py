@@ -31,7 +31,10 @@ class BillingEvent:
 
 
 class BillingProvider(Protocol):
-    """The methods may block: the server calls them in a worker thread, outside transactions."""
+    """The methods may block: the server calls them in a worker thread, outside transactions.
+
+    They raise `UnavailableError` with the code `billing_unavailable` if the service is unreachable.
+    """
 
     def create_checkout(self, user_id: UUID, plan: Plan) -> str:
         """Return the id of a checkout whose payment the provider attributes to `user_id`."""

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from teeyori.adapters.billing import BillingEventType
+from teeyori.adapters.billing import BillingEvent, BillingEventType
 from teeyori.models.subscriptions import Subscription, SubscriptionState
 
 PAID_STATES = frozenset({SubscriptionState.ACTIVE, SubscriptionState.CANCELED_ACTIVE})
@@ -30,3 +30,12 @@ def get_next_state(
             return SubscriptionState.EXPIRED if has_expired else SubscriptionState.PAST_DUE
         case BillingEventType.PERIOD_ENDED:
             return SubscriptionState.EXPIRED
+
+
+def is_superseded(event: BillingEvent, subscription: Subscription) -> bool:
+    """Return whether `event` is late, or ends a subscription that a newer purchase replaced."""
+    ends_replaced_subscription = (
+        event.provider_sub_id != subscription.provider_sub_id
+        and event.type != BillingEventType.PAYMENT_SUCCEEDED
+    )
+    return event.occurred_at < subscription.last_event_at or ends_replaced_subscription

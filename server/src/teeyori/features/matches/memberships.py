@@ -1,0 +1,70 @@
+"""Finds the matches of a member, with everything that the send rule reads."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import bindparam, exists, select
+from sqlalchemy.orm import Session, aliased
+
+from teeyori.core.database import lock_users
+from teeyori.core.errors import NotFoundError
+from teeyori.features.matches.rules import Membership
+from teeyori.models.matches import Match, MatchMember
+from teeyori.models.profiles import Profile
+from teeyori.models.safety import Block
+from teeyori.models.subscriptions import Subscription
+
+PartnerProfile = aliased(Profile, name="partner_profile")
+
+# A block hides the match only from the blocker, so that the blocked member can still report it.
+IS_MATCH_VISIBLE = ~exists().where(
+    Block.blocker_id == MatchMember.user_id, Block.blocked_id == MatchMember.partner_id
+)
+
+# These are built once, because every message runs them.
+MEMBERSHIPS_QUERY = (
+    select(Match, Profile, Subscription, MatchMember.partner_id, PartnerProfile)
+    .join_from(MatchMember, Match)
+    .join(Profile, Profile.user_id == MatchMember.user_id)
+    .outerjoin(Subscription, Subscription.user_id == MatchMember.user_id)
+    .outerjoin(PartnerProfile, PartnerProfile.user_id == MatchMember.partner_id)
+    .where(MatchMember.user_id == bindparam("user_id"))
+)
+MEMBERSHIP_QUERY = MEMBERSHIPS_QUERY.where(MatchMember.match_id == bindparam("match_id"))
+PARTNER_ID_QUERY = select(MatchMember.partner_id).filter_by(
+    match_id=bindparam("match_id"), user_id=bindparam("user_id")
+)
+
+
+class MatchNotFoundError(NotFoundError):
+    def __init__(self, match_id: UUID) -> None:
+        super().__init__("match_not_found", f"match {match_id} is not one of the caller's matches")
+
+
+def load_visible_memberships(
+    session: Session, user_id: UUID, match_ids: Collection[UUID]
+) -> dict[UUID, Membership]:
+    statement = MEMBERSHIPS_QUERY.where(MatchMember.match_id.in_(match_ids), IS_MATCH_VISIBLE)
+    rows = session.execute(statement, {"user_id": user_id})
+    return {row.Match.id: Membership(*row) for row in rows}
+
+
+def get_visible_membership(session: Session, user_id: UUID, match_id: UUID) -> Membership:
+    membership = load_visible_memberships(session, user_id, [match_id]).get(match_id)
+    if membership is None:
+        raise MatchNotFoundError(match_id)
+    return membership
+
+
+def lock_membership(session: Session, user_id: UUID, match_id: UUID) -> Membership:
+    """Lock both members for a write, and return the membership as it is under that lock.
+
+    It includes a match that a block has hidden, so that the blocker's queued messages are refused
+    as `closed` like the partner's.
+    """
+    parameters = {"user_id": user_id, "match_id": match_id}
+    partner_id = session.scalar(PARTNER_ID_QUERY, parameters)
+    if partner_id is None:
+        raise MatchNotFoundError(match_id)
+    lock_users(session, user_id, partner_id)
+    return Membership(*session.execute(MEMBERSHIP_QUERY, parameters).one())
