@@ -1,0 +1,1 @@
+"""A fake billing provider, with its checkout routes and its management page."""
