@@ -1,0 +1,26 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from teeyori.core.dependencies import AppContext
+from teeyori.features.candidates.schemas import CandidateList, CandidateQuery
+from teeyori.features.candidates.service import rank_candidates
+from teeyori.features.media.dependencies import CurrentViewer
+from teeyori.features.profiles.loaders import load_public_profiles
+
+router = APIRouter(tags=["candidates"])
+
+
+@router.get("/candidates")
+def list_candidates(
+    query: Annotated[CandidateQuery, Query()], viewer: CurrentViewer, context: AppContext
+) -> CandidateList:
+    """Return the top `limit` candidates in rank order.
+
+    There is no cursor, because it would expose activity times. Likes and skips exclude
+    candidates, so repeating the request returns the next ones.
+    """
+    with context.database.begin_read() as session:
+        candidate_ids = rank_candidates(session, viewer.id, query, viewer.now)
+        profiles = load_public_profiles(session, viewer, candidate_ids)
+    return CandidateList(items=list(profiles.values()))
