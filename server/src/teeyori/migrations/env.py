@@ -4,11 +4,11 @@ import sqlite3
 from typing import Literal
 
 from alembic import context
-from sqlalchemy import Connection, event
+from sqlalchemy import Connection, TypeDecorator, event
 
 from teeyori.core.engine import create_database_engine
 from teeyori.core.settings import Settings
-from teeyori.models.base import Base, UtcDateTime
+from teeyori.models.base import Base
 
 
 def disable_foreign_keys(connection: sqlite3.Connection, _record: object) -> None:
@@ -25,8 +25,8 @@ def check_foreign_keys(connection: Connection) -> None:
 
 
 def render_item(_kind: str, item: object, _context: object) -> str | Literal[False]:
-    """Render `UtcDateTime` as its storage type, so that migrations import no application code."""
-    return "sa.DateTime()" if isinstance(item, UtcDateTime) else False
+    """Render a custom type as its storage type, so that migrations import no application code."""
+    return f"sa.{item.impl!r}" if isinstance(item, TypeDecorator) else False
 
 
 def run_migrations(settings: Settings) -> None:

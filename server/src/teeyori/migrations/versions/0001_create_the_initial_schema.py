@@ -303,7 +303,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("last_active_at", sa.DateTime(), nullable=False),
-        sa.Column("purposes", teeyori.models.profiles.PurposeMask(), nullable=False),
+        sa.Column("purposes", sa.Integer(), nullable=False),
         sa.Column("years_playing", sa.Integer(), nullable=False),
         sa.Column("nickname", sa.String(), nullable=False),
         sa.Column("bio", sa.String(), nullable=False),
