@@ -19,7 +19,18 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-image-picker',
   'react-native-keychain',
   'react-native-localize',
+  'react-native-permissions',
+  'react-native-share',
 ];
+
+const HERMES_GLOBALS = {
+  atob: 'readonly',
+  btoa: 'readonly',
+  TextEncoder: 'readonly',
+  document: 'off',
+  navigator: 'off',
+  window: 'off',
+};
 
 const COLOR_PATTERN = '/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\(|(white|black)$)/i';
 
@@ -92,7 +103,7 @@ module.exports = [
   {
     files: ['src/**/*.{js,jsx}'],
     ignores: TEST_FILES,
-    languageOptions: { globals: { document: 'off', navigator: 'off', window: 'off' } },
+    languageOptions: { globals: HERMES_GLOBALS },
     rules: {
       'import-x/no-default-export': 'error',
       'import-x/no-extraneous-dependencies': ['error', { devDependencies: false }],

@@ -1,4 +1,4 @@
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import failOnConsole from 'jest-fail-on-console';
 
 // Each mock is the one that its library publishes.
@@ -17,7 +17,7 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // The library's own cleanup yields to the event loop first. A pending timer could then update a
 // component outside act(), and the warning would fail a test that has already passed.
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 // A call of console.error or console.warn fails the test.
 failOnConsole();

@@ -1,0 +1,31 @@
+import { supportEmail, version } from '../../../app.json';
+import { unavailableBilling, unavailablePush } from '../../../src/platform/unavailableServices';
+import { useDeviceSettings } from '../deviceSettings';
+import { useSystemStore } from '../system/systemStore';
+import { CachedImage } from './CachedImage';
+import { DateTimePicker } from './DateTimePicker';
+import { imageCache } from './imageCache';
+import { imagePicker } from './imagePicker';
+import { localNotifications } from './localNotifications';
+import { networkStatus } from './networkStatus';
+import { sharing } from './sharing';
+import { tokenStorage } from './tokenStorage';
+
+/** @type {import('../../../src/platform/types').Platform} */
+export const previewPlatform = {
+  config: { apiUrl: location.origin, supportEmail, version },
+  tokenStorage,
+  imagePicker,
+  openSystemSettings: async () => useSystemStore.setState({ isSettingsOpen: true }),
+  DateTimePicker,
+  CachedImage,
+  imageCache,
+  localNotifications,
+  crashReporter: { setUserId: () => {}, reportError: (error) => console.error(error) },
+  networkStatus,
+  getDeviceLanguages: () => [useDeviceSettings.getState().language],
+  haptics: { triggerFeedback: () => {} },
+  sharing,
+  billing: unavailableBilling,
+  push: unavailablePush,
+};

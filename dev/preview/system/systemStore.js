@@ -1,0 +1,10 @@
+import { create } from 'zustand';
+
+/** What the simulated operating system shows above the app. */
+export const useSystemStore = create(() => ({
+  /** @type {{title: string, body: string, onPress: () => void} | null} */
+  notification: null,
+  /** @type {string | null} */
+  sharedText: null,
+  isSettingsOpen: false,
+}));
