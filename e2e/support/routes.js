@@ -1,0 +1,34 @@
+// Intercepts a page's API requests. A route is written as `GET /matches/*/messages`.
+
+async function interceptRoute(page, route, handleRequest) {
+  const [method, pathPattern] = route.split(' ');
+  const pathExpression = new RegExp(`^${pathPattern.replaceAll('*', '[^/]+')}$`);
+  await page.route(
+    (url) => pathExpression.test(url.pathname),
+    (interception, request) =>
+      request.method() === method ? handleRequest(interception) : interception.fallback(),
+  );
+}
+
+/** Keeps requests to `route` pending until the returned function is called. */
+export async function holdRoute(page, route) {
+  let releaseRoute;
+  const release = new Promise((resolve) => {
+    releaseRoute = resolve;
+  });
+  await interceptRoute(page, route, (interception) => release.then(() => interception.fallback()));
+  return releaseRoute;
+}
+
+/** Answers requests to `route` with an error until the returned function is called. */
+export async function failRoute(page, route, { status = 503, code = 'database_unavailable' } = {}) {
+  let isFailing = true;
+  await interceptRoute(page, route, (interception) =>
+    isFailing
+      ? interception.fulfill({ status, json: { code, detail: `injected failure of ${route}` } })
+      : interception.fallback(),
+  );
+  return () => {
+    isFailing = false;
+  };
+}
