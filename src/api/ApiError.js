@@ -1,13 +1,4 @@
-const CONNECTION_ERROR_CODES = ['network_error', 'timeout', 'server_unreachable'];
-
-// A proxy's errors and the body size limit's 413 have no JSON body, and therefore no code.
-const CODES_BY_STATUS = {
-  413: 'payload_too_large',
-  429: 'rate_limited',
-  502: 'server_unreachable',
-  503: 'server_unreachable',
-  504: 'server_unreachable',
-};
+const GATEWAY_ERROR_STATUSES = [502, 503, 504];
 
 /** The rejection of every failed HTTP request and socket emit. */
 export class ApiError extends Error {
@@ -28,7 +19,7 @@ export class ApiError extends Error {
 
   /** Whether the API gave no answer, so that the same request can succeed later. */
   get isConnectionError() {
-    return CONNECTION_ERROR_CODES.includes(this.code);
+    return this.code === 'network_error' || this.code === 'timeout';
   }
 
   /** @param {import('axios').AxiosError} axiosError */
@@ -40,8 +31,10 @@ export class ApiError extends Error {
       });
     }
     const { status, data } = response;
+    // A proxy's errors and the 413 of the body size limit have no JSON body.
+    const fallbackCode = GATEWAY_ERROR_STATUSES.includes(status) ? 'network_error' : 'unknown';
     return new ApiError({
-      code: data?.code ?? CODES_BY_STATUS[status] ?? 'unknown',
+      code: data?.code ?? fallbackCode,
       detail: data?.detail ?? message,
       status,
       fields: data?.fields,

@@ -65,7 +65,7 @@ async function rotateTokens({ tokens, sessionId }) {
     const isSuspended = error.code === 'account_suspended';
     if (error.status >= 500) {
       useConnectivityStore.setState({ isServerResponding: false });
-    } else if ((isSuspended || error.status === 401) && isCurrentSession(sessionId)) {
+    } else if ((isSuspended || error.code === 'invalid_token') && isCurrentSession(sessionId)) {
       endSession(isSuspended ? 'suspended' : 'expired');
     }
     throw error;
@@ -95,7 +95,7 @@ async function sendWithRefresh(config, { tokens, sessionId }) {
   try {
     return await sendRequest(config, tokens.accessToken);
   } catch (error) {
-    if (error.status !== 401) {
+    if (error.code !== 'invalid_token') {
       throw error;
     }
     await refreshTokens(tokens.accessToken);

@@ -105,33 +105,36 @@ export function openSocket(apiUrl) {
   };
 }
 
+function restartConnection(socket) {
+  socket.disconnect().connect();
+}
+
 /** Connects an open socket that is disconnected, without waiting for the reconnection delay. */
 export function reconnectSocket() {
   if (activeSocket && !activeSocket.connected) {
-    activeSocket.disconnect().connect();
+    restartConnection(activeSocket);
   }
 }
 
 /**
- * Emits an event and resolves to the server's acknowledgement. Nothing is buffered: without a
- * connection, or without an acknowledgement in time, it rejects with a connection `ApiError`.
+ * Emits an event and resolves to the server's acknowledgement. Nothing is buffered: if the
+ * connection is absent, silent or past its token's expiry, this rejects with a `network_error`,
+ * and the caller may emit again at the next `connect` event.
  */
 export async function emitWithAck(eventName, payload) {
   const socket = activeSocket;
-  if (!socket?.connected) {
-    throw new ApiError({ code: 'network_error', detail: `No connection to emit ${eventName}.` });
-  }
-  try {
-    return await socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck(eventName, payload);
-  } catch (error) {
-    const hasTimedOut = socket.connected;
-    if (hasTimedOut) {
-      // The connection is probably half-open, which the heartbeat would detect much later.
-      socket.disconnect().connect();
+  if (socket?.connected) {
+    const acknowledgement = await socket
+      .timeout(REQUEST_TIMEOUT_MS)
+      .emitWithAck(eventName, payload)
+      .catch(() => null);
+    if (acknowledgement && acknowledgement.reason !== 'invalid_token') {
+      return acknowledgement;
     }
-    throw new ApiError({
-      code: hasTimedOut ? 'timeout' : 'network_error',
-      detail: `No acknowledgement of ${eventName}: ${error.message}.`,
-    });
+    if (socket.connected) {
+      // A new handshake replaces a half-open connection and refreshes an expired token.
+      restartConnection(socket);
+    }
   }
+  throw new ApiError({ code: 'network_error', detail: `Event ${eventName} was not acknowledged.` });
 }

@@ -2,10 +2,10 @@
 export const ROUTES = {
   // Signed out
   LANDING: 'Landing',
-  SIGN_UP: 'SignUp',
+  SIGN_UP: 'SignUp', // {email?}
   SIGN_UP_CODE: 'SignUpCode',
-  SIGN_IN: 'SignIn', // {email?}
-  SIGN_IN_CODE: 'SignInCode', // {email}
+  SIGN_IN: 'SignIn', // {existingEmail?}
+  SIGN_IN_CODE: 'SignInCode',
   PASSWORD_RESET: 'PasswordReset', // {email}
   PASSWORD_RESET_CODE: 'PasswordResetCode',
 

@@ -1,0 +1,51 @@
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { showErrorToast } from '../components';
+import { useConnectivityStore } from '../store/connectivityStore';
+import { onSignOut } from '../store/sessionStore';
+import { CACHE_LIFETIME_MS, persistOptions } from './queryPersistence';
+
+const STALE_TIME_MS = 30_000;
+
+function refetchFailedQueries() {
+  return queryClient.refetchQueries({
+    type: 'active',
+    predicate: (query) => query.state.status === 'error',
+  });
+}
+
+function handleQueryError(error) {
+  // Without a network, the Offline bar already explains the failure and a retry cannot succeed.
+  if (error.isConnectionError && useConnectivityStore.getState().hasNetwork) {
+    showErrorToast(error, { onRetry: refetchFailedQueries });
+  }
+}
+
+/** A mutation whose screen presents the error itself opts out with `meta: {hasErrorToast: false}`. */
+function handleMutationError(error, _variables, _onMutateResult, mutation) {
+  if (mutation.meta?.hasErrorToast !== false) {
+    showErrorToast(error);
+  }
+}
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: handleQueryError }),
+  mutationCache: new MutationCache({ onError: handleMutationError }),
+  defaultOptions: {
+    queries: {
+      // Offline, a query fails and keeps its data. By default it would stay loading.
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: false,
+      staleTime: STALE_TIME_MS,
+      gcTime: CACHE_LIFETIME_MS,
+    },
+    // Offline, a mutation fails. By default it would be replayed later, without the member's action.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+onSignOut(() => {
+  queryClient.clear();
+  return persistOptions.persister.removeClient();
+});

@@ -1,0 +1,28 @@
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { cleanupAsync, waitFor } from '@testing-library/react-native';
+
+import { queryClient } from '../api/queryClient';
+import { persistOptions } from '../api/queryPersistence';
+import { HAS_LAUNCHED_KEY } from '../store/sessionPersistence';
+import { useSessionStore } from '../store/sessionStore';
+import { appStorage } from '../store/storage';
+import { buildTokens } from './factories';
+import { fakeApi } from './fakeApi';
+
+/** Prepares the device and the API as if `currentUser` had signed in before this launch. */
+export async function storeSession(platform, currentUser) {
+  await appStorage.setItem(HAS_LAUNCHED_KEY, 'true');
+  await platform.tokenStorage.saveTokens(buildTokens());
+  fakeApi.on('GET /me', currentUser);
+}
+
+/** Ends the app as the system does: the session and the query cache remain only in storage. */
+export async function quitApp(platform) {
+  await cleanupAsync();
+  await appStorage.removeItem('queryCache');
+  // The persister throttles its writes, so that this call can return before the write.
+  await persistQueryClientSave({ ...persistOptions, queryClient, buster: platform.config.version });
+  await waitFor(async () => expect(await appStorage.getItem('queryCache')).not.toBeNull());
+  queryClient.clear();
+  useSessionStore.setState({ status: 'restoring', tokens: null });
+}
