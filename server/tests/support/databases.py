@@ -9,6 +9,7 @@ import shutil
 from contextlib import contextmanager
 from uuid import uuid4
 
+import pytest
 from sqlalchemy import NullPool, create_engine, make_url
 
 from teeyori.migrations.runner import migrate_database
@@ -16,6 +17,8 @@ from teeyori.models.base import Base
 from tests.support.settings import build_settings
 
 POSTGRESQL_URL = os.environ.get("TEEYORI_TEST_DATABASE_URL")
+
+requires_sqlite = pytest.mark.skipif(bool(POSTGRESQL_URL), reason="specific to SQLite")
 
 
 class SqliteDatabases:

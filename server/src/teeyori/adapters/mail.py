@@ -1,3 +1,4 @@
+import asyncio
 import logging
 from dataclasses import dataclass
 from email.message import EmailMessage
@@ -34,18 +35,18 @@ class SmtpMailSender:
     async def send(self, mail: Mail) -> None:
         settings = self._settings
         try:
-            await aiosmtplib.send(
-                build_message(mail, settings.mail_from),
-                recipients=[mail.recipient],
-                hostname=settings.smtp_host,
-                port=settings.smtp_port,
-                username=settings.smtp_username,
-                password=settings.smtp_password,
-                use_tls=settings.smtp_security == "tls",
-                # The default, None, sends in plaintext when the server offers no STARTTLS.
-                start_tls=settings.smtp_security == "starttls",
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
+            async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):
+                await aiosmtplib.send(
+                    build_message(mail, settings.mail_from),
+                    recipients=[mail.recipient],
+                    hostname=settings.smtp_host,
+                    port=settings.smtp_port,
+                    username=settings.smtp_username,
+                    password=settings.smtp_password,
+                    use_tls=settings.smtp_security == "tls",
+                    # The default, None, sends in plaintext when the server offers no STARTTLS.
+                    start_tls=settings.smtp_security == "starttls",
+                )
         except (aiosmtplib.SMTPException, OSError) as error:
             logger.exception("SMTP server %s:%d failed", settings.smtp_host, settings.smtp_port)
             raise UnavailableError(

@@ -9,19 +9,21 @@ from pydantic.json_schema import models_json_schema
 from teeyori.core.error_handlers import ErrorResponse
 from teeyori.core.schemas import SocketPayload
 
+# FastAPI's `model` key would give an error the media type of the route's own response.
+ERROR_CONTENT = {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}}
+
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
-    # The body size limit answers in plain text, before any error handler runs.
     413: {
-        "model": ErrorResponse,
         "description": "The request body is too large.",
-        "content": {"text/plain": {"schema": {"type": "string"}}},
+        # The body size limit answers in plain text, before any error handler runs.
+        "content": ERROR_CONTENT | {"text/plain": {"schema": {"type": "string"}}},
     },
     "4XX": {
-        "model": ErrorResponse,
         "description": "401 invalid token, 403 not permitted, 404 absent or not visible, "
         "409 conflict, 422 invalid input, or 429 rate limit with `Retry-After`.",
+        "content": ERROR_CONTENT,
     },
-    503: {"model": ErrorResponse, "description": "A dependency is unavailable."},
+    503: {"description": "A dependency is unavailable.", "content": ERROR_CONTENT},
 }
 
 
@@ -30,11 +32,12 @@ class Application(FastAPI):
 
     def openapi(self) -> dict[str, Any]:
         document = super().openapi()
-        _, payload_schemas = models_json_schema(
-            [(model, "serialization") for model in SocketPayload.__subclasses__()],
+        extra_models = [ErrorResponse, *SocketPayload.__subclasses__()]
+        _, extra_schemas = models_json_schema(
+            [(model, "serialization") for model in extra_models],
             ref_template="#/components/schemas/{model}",
         )
-        schemas = payload_schemas["$defs"] | document["components"]["schemas"]
+        schemas = extra_schemas["$defs"] | document["components"]["schemas"]
         document["components"]["schemas"] = dict(sorted(schemas.items()))
         return document
 

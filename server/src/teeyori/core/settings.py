@@ -16,10 +16,12 @@ class Settings(BaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     data_directory: Path = Path("data")
-    database_url: str | None = Field(default=None, repr=False)
+    database_url: str | None = Field(
+        default=None, pattern=r"^(sqlite|postgresql(\+psycopg)?)://", repr=False
+    )
     # Shorter than the app's 10-second request timeout, so that the app receives the 503.
     database_timeout_seconds: PositiveFloat = 8
-    redis_url: str | None = Field(default=None, repr=False)
+    redis_url: str | None = Field(default=None, pattern=r"^rediss?://", repr=False)
     smtp_host: str = "localhost"
     smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"

@@ -16,7 +16,7 @@ PUSH_BODIES = {
         NotificationEvent.ROUND_CANCELED: "Your round was canceled.",
         NotificationEvent.ROUND_REMINDER: "Your round with {name} is coming up.",
         NotificationEvent.VERIFICATION_APPROVED: "Your identity is verified.",
-        NotificationEvent.VERIFICATION_REJECTED: "We couldn't verify your identity. See why.",
+        NotificationEvent.VERIFICATION_REJECTED: "Please submit your ID again.",
     },
     Language.JAPANESE: {
         NotificationEvent.LIKE: "{name}さんからいいねが届きました。",
@@ -28,7 +28,7 @@ PUSH_BODIES = {
         NotificationEvent.ROUND_CANCELED: "ラウンドがキャンセルされました。",
         NotificationEvent.ROUND_REMINDER: "{name}さんとのラウンドが近づいています。",
         NotificationEvent.VERIFICATION_APPROVED: "本人確認が完了しました。",
-        NotificationEvent.VERIFICATION_REJECTED: "本人確認ができませんでした。理由をご確認ください。",
+        NotificationEvent.VERIFICATION_REJECTED: "本人確認書類の再提出をお願いします。",
     },
 }
 
