@@ -10,3 +10,4 @@ export {
 } from './formatters';
 export { i18n } from './i18n';
 export { LANGUAGE_PREFERENCES, useLanguageStore, useLanguageSync } from './language';
+export { LanguageProvider } from './LanguageProvider';

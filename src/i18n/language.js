@@ -6,7 +6,7 @@ import { usePlatform } from '../platform';
 import { appStorage } from '../store/storage';
 import { i18n } from './i18n';
 
-const LANGUAGES = ['en', 'ja'];
+export const LANGUAGES = ['en', 'ja'];
 
 export const LANGUAGE_PREFERENCES = ['device', ...LANGUAGES];
 

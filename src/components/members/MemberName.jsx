@@ -13,13 +13,7 @@ export function MemberName({ nickname, age, isVerified, variant = 'label', style
 
   return (
     <View style={[styles.row, style]}>
-      <Text
-        variant={variant}
-        numberOfLines={1}
-        ellipsizeMode={age ? 'middle' : 'tail'}
-        style={styles.name}
-        {...textProps}
-      >
+      <Text variant={variant} numberOfLines={age ? 2 : 1} style={styles.name} {...textProps}>
         {age ? t('member.nameWithAge', { nickname, age }) : nickname}
       </Text>
       {isVerified && (

@@ -1,14 +1,14 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
-import ActionSheet, { useScrollHandlers } from 'react-native-actions-sheet';
-import { LegacyScrollView } from 'react-native-gesture-handler';
+import ActionSheet from 'react-native-actions-sheet';
 
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { Text } from '../basics/Text';
 import { layoutStyles } from '../layout/layoutStyles';
+import { SheetScrollView } from './SheetScrollView';
 
-const BACKDROP_OPACITY = 0.55;
+const BACKDROP_OPACITY = 0.5;
 
 /**
  * The view of a `Sheet`. `children` scroll between the title, with `pinnedContent` under it, and
@@ -99,25 +99,6 @@ export function SheetPanel({
         {footer && <View style={layoutStyles.footer}>{footer}</View>}
       </View>
     </ActionSheet>
-  );
-}
-
-/**
- * The sheet's pan gesture blocks scrolling unless it is in `simultaneousHandlers`, a prop that only
- * the legacy scroll view of Gesture Handler 3 reads.
- */
-function SheetScrollView({ children }) {
-  const scrollHandlers = useScrollHandlers();
-
-  return (
-    <LegacyScrollView
-      {...scrollHandlers}
-      bounces={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={layoutStyles.scrollContent}
-    >
-      {children}
-    </LegacyScrollView>
   );
 }
 

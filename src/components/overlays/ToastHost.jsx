@@ -23,6 +23,7 @@ export function ToastHost() {
 
   return (
     <Toast
+      type="message"
       config={toastConfig}
       topOffset={insets.top + spacing.sm}
       animationConfig={isMotionReduced ? NO_ANIMATION : undefined}

@@ -16,7 +16,6 @@ const DURATION_WITH_ACTION_MS = 8000;
  */
 export function showToast(message, { tone = 'success', icon, title, action } = {}) {
   Toast.show({
-    type: 'message',
     visibilityTime: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
     props: { message, tone, icon, title, action },
   });

@@ -40,7 +40,7 @@ function PhotoPager({ photos, label, style, counterStyle }) {
 
   function renderSlide({ item, index }) {
     return (
-      <View aria-hidden={index !== currentIndex} style={styles.fill}>
+      <View style={styles.fill}>
         <Photo
           url={item.url}
           label={t('carousel.photo', { label, position: index + 1, total })}
