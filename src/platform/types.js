@@ -112,12 +112,13 @@
  */
 
 /**
- * Online means that the API's `/health` route is reachable.
+ * Whether the device has a network connection, which does not imply that the API is reachable.
  *
  * @typedef {object} NetworkStatus
- * @property {(listener: (isOnline: boolean) => void) => Unsubscribe} onChange Also reports the
+ * @property {(listener: (hasNetwork: boolean) => void) => Unsubscribe} onChange Also reports the
  *   current status, as soon as it is known.
- * @property {() => Promise<void>} refreshStatus Starts a reachability check now.
+ * @property {() => Promise<void>} refreshStatus Reports the status again. iOS delivers no change to
+ *   an app in the background.
  */
 
 /**

@@ -23,7 +23,7 @@ export function createNativePlatform({ apiUrl, displayName, sentryDsn, supportEm
     config: { apiUrl, supportEmail, version },
     crashReporter: createCrashReporter(sentryDsn),
     localNotifications: createLocalNotifications(displayName),
-    networkStatus: createNetworkStatus(apiUrl),
+    networkStatus: createNetworkStatus(),
     openSystemSettings: () => Linking.openSettings(),
     CachedImage,
     DateTimePicker,
