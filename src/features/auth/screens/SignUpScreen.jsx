@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormSubmit } from '../../../api/useFormSubmit';
 import { Button, DateField, FormScreen, Header, PageIntro } from '../../../components';
 import { ROUTES } from '../../../routes/names';
+import { UnsavedChangesGuard } from '../../../routes/UnsavedChangesGuard';
 import { addToDay, getToday } from '../../../utils/days';
 import { ConsentField } from '../components/ConsentField';
 import { EmailField, NewPasswordField } from '../components/CredentialFields';
@@ -59,6 +60,7 @@ export function SignUpScreen({ navigation, route }) {
         maximumDay={today}
       />
       <ConsentField control={form.control} />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty} />
     </FormScreen>
   );
 }
