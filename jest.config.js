@@ -1,3 +1,6 @@
+// Neither UTC nor Japan time, so that a test fails when code depends on the device's time zone.
+process.env.TZ = 'America/Los_Angeles';
+
 // Packages that publish ES modules, JSX or Flow, which Jest must transform.
 const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',

@@ -30,7 +30,11 @@ export class ApiServer {
   async start() {
     const args = ['-m', 'dev', '--port', this.port, '--data-directory', this.dataDirectory];
     const seedFlag = this.hasSampleData ? '--seed' : '--no-seed';
-    this.#process = spawn(process.env.E2E_PYTHON, [...args, seedFlag], { cwd: SERVER_DIRECTORY });
+    this.#process = spawn(process.env.E2E_PYTHON, [...args, seedFlag], {
+      cwd: SERVER_DIRECTORY,
+      // Container images often disable the bytecode cache, which triples the time of each start.
+      env: { ...process.env, PYTHONDONTWRITEBYTECODE: '' },
+    });
     for (const stream of [this.#process.stdout, this.#process.stderr]) {
       stream.on('data', (chunk) => {
         this.log += chunk;
