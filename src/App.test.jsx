@@ -1,5 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from './api/queryClient';
+import { queryKeys } from './api/queryKeys';
+import { ROUTES } from './routes/names';
 import {
   buildCurrentUser,
   buildHttpError,
@@ -12,7 +15,6 @@ import {
   getCurrentRoute,
   quitApp,
 } from './testing';
-import { ROUTES } from './routes/names';
 import { renderApp } from './testing/renderApp';
 
 function findDiscoverTab() {
@@ -60,6 +62,16 @@ describe('launch', () => {
     await renderApp({ platform });
 
     expect(await findSignUpButton()).toBeOnTheScreen();
+  });
+
+  test("a launch without tokens discards the previous member's cached data", async () => {
+    const platform = await prepareUsedDevice();
+    await platform.tokenStorage.clearTokens();
+
+    await renderApp({ platform });
+
+    await findSignUpButton();
+    expect(queryClient.getQueryData(queryKeys.me)).toBeUndefined();
   });
 
   test('opens from the cache without a network', async () => {

@@ -2,7 +2,6 @@ import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { showErrorToast } from '../components';
 import { useConnectivityStore } from '../store/connectivityStore';
-import { onSignOut } from '../store/sessionStore';
 import { CACHE_LIFETIME_MS, persistOptions } from './queryPersistence';
 
 const STALE_TIME_MS = 30_000;
@@ -45,7 +44,7 @@ export const queryClient = new QueryClient({
   },
 });
 
-onSignOut(() => {
+export async function clearQueryCache() {
   queryClient.clear();
-  return persistOptions.persister.removeClient();
-});
+  await persistOptions.persister.removeClient();
+}

@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '../components';
+import { LanguageProvider } from '../i18n';
 import { PlatformProvider } from '../platform';
 import { createThemedStyles, useTheme } from '../theme';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -19,10 +20,14 @@ export function AppProviders({ platform, children }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <PlatformProvider platform={platform}>
-            <SessionProvider>
-              <ErrorBoundary onError={platform.crashReporter.reportError}>{children}</ErrorBoundary>
-            </SessionProvider>
-            <ToastHost />
+            <LanguageProvider>
+              <SessionProvider>
+                <ErrorBoundary onError={platform.crashReporter.reportError}>
+                  {children}
+                </ErrorBoundary>
+              </SessionProvider>
+              <ToastHost />
+            </LanguageProvider>
           </PlatformProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

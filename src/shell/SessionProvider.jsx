@@ -2,7 +2,6 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 
 import { queryClient } from '../api/queryClient';
 import { persistOptions } from '../api/queryPersistence';
-import { useLanguageSync } from '../i18n';
 import { LaunchScreen } from '../navigation/LaunchScreen';
 import { usePlatform } from '../platform';
 import { useSessionStore } from '../store/sessionStore';
@@ -14,7 +13,6 @@ export function SessionProvider({ children }) {
   const { version } = usePlatform().config;
   const isRestoring = useSessionStore((state) => state.status === 'restoring');
 
-  useLanguageSync();
   useSessionLifecycle();
   useConnectivity();
 

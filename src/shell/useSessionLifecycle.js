@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { setApiUrl } from '../api/httpClient';
+import { clearQueryCache } from '../api/queryClient';
 import { usePlatform } from '../platform';
 import { persistTokens, restoreSession } from '../store/sessionPersistence';
 import { onSignOut } from '../store/sessionStore';
@@ -13,6 +14,7 @@ export function useSessionLifecycle() {
     setApiUrl(platform.config.apiUrl);
     const unsubscribers = [
       persistTokens(platform),
+      onSignOut(clearQueryCache),
       onSignOut(() => platform.imageCache.clearImages()),
       onSignOut(() => platform.localNotifications.clearNotifications()),
     ];

@@ -4,18 +4,23 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { onSignOut } from './sessionStore';
 import { appStorage } from './storage';
 
-const persistedStores = [];
+const KEY_PREFIX = 'member:';
 
-function createPersistedStore(initializer, storageKey) {
-  const store = create(
-    persist(initializer, {
-      name: storageKey,
-      storage: createJSONStorage(() => appStorage),
-      skipHydration: true,
-    }),
-  );
-  persistedStores.push(store);
-  return store;
+const stores = [];
+
+// Metro evaluates a module at its first use, so a store can be created long after the launch, or
+// never. Therefore all stored values are read at launch, and all are deleted at sign-out.
+let storedValues = {};
+
+const storage = createJSONStorage(() => ({
+  getItem: (key) => storedValues[key] ?? null,
+  setItem: (key, value) => appStorage.setItem(key, value),
+  removeItem: (key) => appStorage.removeItem(key),
+}));
+
+async function getStoredKeys() {
+  const keys = await appStorage.getAllKeys();
+  return keys.filter((key) => key.startsWith(KEY_PREFIX));
 }
 
 /**
@@ -24,15 +29,26 @@ function createPersistedStore(initializer, storageKey) {
  * @template State
  * @param {import('zustand').StateCreator<State>} initializer
  * @param {{storageKey?: string}} [options] With `storageKey`, the state survives a restart and is
- *   restored before the first screen mounts.
+ *   restored before any screen reads it.
  * @returns {import('zustand').UseBoundStore<import('zustand').StoreApi<State>>}
  */
 export function createMemberStore(initializer, { storageKey } = {}) {
-  const store = storageKey ? createPersistedStore(initializer, storageKey) : create(initializer);
-  onSignOut(() => store.setState(store.getInitialState(), true));
+  const store = create(
+    storageKey
+      ? persist(initializer, { name: `${KEY_PREFIX}${storageKey}`, storage })
+      : initializer,
+  );
+  stores.push(store);
   return store;
 }
 
 export async function restoreMemberStores() {
-  await Promise.all(persistedStores.map((store) => store.persist.rehydrate()));
+  storedValues = await appStorage.getMany(await getStoredKeys());
+  stores.forEach((store) => store.persist?.rehydrate());
 }
+
+onSignOut(async () => {
+  storedValues = {};
+  stores.forEach((store) => store.setState(store.getInitialState(), true));
+  await appStorage.removeMany(await getStoredKeys());
+});

@@ -22,7 +22,7 @@ async function loadTokens(tokenStorage) {
 export async function restoreSession({ tokenStorage, crashReporter }) {
   const [tokens] = await Promise.all([
     loadTokens(tokenStorage).catch(crashReporter.reportError),
-    restoreMemberStores(),
+    restoreMemberStores().catch(crashReporter.reportError),
   ]);
   if (tokens) {
     startSession(tokens);

@@ -1,13 +1,16 @@
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { cleanupAsync, waitFor } from '@testing-library/react-native';
 
-import { queryClient } from '../api/queryClient';
+import { clearQueryCache, queryClient } from '../api/queryClient';
 import { persistOptions } from '../api/queryPersistence';
 import { HAS_LAUNCHED_KEY } from '../store/sessionPersistence';
 import { useSessionStore } from '../store/sessionStore';
 import { appStorage } from '../store/storage';
 import { buildTokens } from './factories';
 import { fakeApi } from './fakeApi';
+
+// Not in setup.js, where this import would load the design system for every test file.
+beforeEach(clearQueryCache);
 
 /** Prepares the device and the API as if `currentUser` had signed in before this launch. */
 export async function storeSession(platform, currentUser) {
