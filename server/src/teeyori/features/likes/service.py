@@ -10,12 +10,11 @@ from teeyori.core.errors import RateLimitError
 from teeyori.core.events import queue_socket_event
 from teeyori.features.likes.rules import DAILY_LIKE_LIMIT, require_other_member
 from teeyori.features.likes.schemas import LikeResult, MatchReference, NewLikePayload
-from teeyori.features.matches.service import create_match
+from teeyori.features.matches.service import create_match, find_match
 from teeyori.features.notifications.schemas import NotificationEvent
 from teeyori.features.notifications.service import queue_notification
 from teeyori.features.visibility.service import get_visible_profile
 from teeyori.models.likes import Like
-from teeyori.models.matches import Match, MatchMember
 
 
 def create_like(session: Session, sender_id: UUID, recipient_id: UUID, now: datetime) -> LikeResult:
@@ -31,8 +30,9 @@ def create_like(session: Session, sender_id: UUID, recipient_id: UUID, now: date
         else:
             queue_socket_event(session, recipient_id, "like:new", NewLikePayload(user_id=sender_id))
             queue_notification(session, recipient_id, NotificationEvent.LIKE, actor_id=sender_id)
+    match = find_match(session, sender_id, recipient_id)
     return LikeResult(
-        match=find_open_match(session, sender_id, recipient_id),
+        match=MatchReference(id=match.id) if match and match.closed_at is None else None,
         remaining_like_count=count_remaining_likes(session, sender_id, now),
     )
 
@@ -54,16 +54,3 @@ def require_remaining_like(session: Session, sender_id: UUID, now: datetime) -> 
             f"the limit of {DAILY_LIKE_LIMIT} likes per day is reached",
             retry_after=next_day_start - now,
         )
-
-
-def find_open_match(session: Session, user_id: UUID, partner_id: UUID) -> MatchReference | None:
-    match_id = session.scalar(
-        select(Match.id)
-        .join(MatchMember)
-        .where(
-            MatchMember.user_id == user_id,
-            MatchMember.partner_id == partner_id,
-            Match.closed_at.is_(None),
-        )
-    )
-    return MatchReference(id=match_id) if match_id else None
