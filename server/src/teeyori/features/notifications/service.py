@@ -1,6 +1,6 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, exists, select
 from sqlalchemy.orm import Session
 
 from teeyori.core.database import lock_users
@@ -18,6 +18,16 @@ from teeyori.models.notifications import Language, NotificationOptOut, Notificat
 from teeyori.models.profiles import Profile
 from teeyori.models.users import AuthSession
 
+# Built once, because every chat message runs them.
+OPT_OUT_AND_NICKNAME_QUERY = select(
+    exists().where(
+        NotificationOptOut.user_id == bindparam("recipient_id"),
+        NotificationOptOut.type == bindparam("type"),
+    ),
+    select(Profile.nickname).where(Profile.user_id == bindparam("actor_id")).scalar_subquery(),
+)
+PUSH_TOKENS_QUERY = select(PushToken).where(PushToken.user_id == bindparam("recipient_id"))
+
 
 def queue_notification(
     session: Session,
@@ -31,7 +41,11 @@ def queue_notification(
 
     `actor_id` is the other member concerned. Every event but a verification result has one.
     """
-    if session.get(NotificationOptOut, (recipient_id, event.type)):
+    is_opted_out, actor_nickname = session.execute(
+        OPT_OUT_AND_NICKNAME_QUERY,
+        {"recipient_id": recipient_id, "type": event.type, "actor_id": actor_id},
+    ).one()
+    if is_opted_out:
         return
     notification = Notification(
         id=uuid4(),
@@ -39,11 +53,11 @@ def queue_notification(
         event=event,
         recipient_id=recipient_id,
         actor_id=actor_id,
-        actor_nickname=session.scalar(select(Profile.nickname).where(Profile.user_id == actor_id)),
+        actor_nickname=actor_nickname,
         match_id=match_id,
     )
     queue_socket_event(session, recipient_id, "notification:new", notification)
-    for push_token in session.scalars(select(PushToken).where(PushToken.user_id == recipient_id)):
+    for push_token in session.scalars(PUSH_TOKENS_QUERY, {"recipient_id": recipient_id}):
         queue_push(session, build_push_message(notification, push_token))
 
 
