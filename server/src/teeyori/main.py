@@ -19,6 +19,8 @@ from teeyori.features.registry import JOBS, ROUTERS, SOCKET_HANDLER_REGISTRARS
 
 # The upload route sets its own, larger limit.
 MAXIMUM_BODY_BYTES = 64 * 1024
+# Longer than a proxy's usual 60, so that the proxy never reuses a connection that is closing.
+KEEP_ALIVE_SECONDS = 75
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
@@ -59,6 +61,7 @@ def run_server(app: FastAPI, host: str, port: int) -> None:
             app,
             host=host,
             port=port,
+            timeout_keep_alive=KEEP_ALIVE_SECONDS,
             # Uvicorn's access log includes the query string, and so the signature of a photo URL.
             access_log=False,
             # Compression costs each socket far more memory than its short messages save.

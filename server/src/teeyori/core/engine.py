@@ -53,6 +53,8 @@ def configure_sqlite_connection(connection: sqlite3.Connection, _record: object)
     connection.execute("PRAGMA journal_mode = WAL")
     connection.execute("PRAGMA synchronous = FULL")
     connection.execute("PRAGMA foreign_keys = ON")
+    # Overwrites deleted rows, which would otherwise stay readable in the file.
+    connection.execute("PRAGMA secure_delete = ON")
 
 
 def begin_sqlite_transaction(connection: Connection) -> None:
