@@ -4,12 +4,9 @@ from typing import Annotated
 import typer
 
 from dev.app import create_development_app
-from dev.logins import MODERATOR_LOGIN
 from dev.seed import seed_database
+from dev.seed.accounts import seed_moderator
 from dev.settings import SERVER_DIRECTORY
-from teeyori.core.context import Context
-from teeyori.features.auth.schemas import Credentials
-from teeyori.features.auth.service import save_moderator, select_user
 from teeyori.main import run_server
 
 
@@ -28,17 +25,8 @@ def main(
     if seed:
         seed_database(app.state.context)
     else:
-        create_test_moderator(app.state.context)
+        seed_moderator(app.state.context)
     run_server(app, host, port)
-
-
-def create_test_moderator(context: Context) -> None:
-    credentials = Credentials(email=MODERATOR_LOGIN.email, password=MODERATOR_LOGIN.password)
-    with context.database.begin_read() as session:
-        moderator = session.scalar(select_user(credentials.email))
-    # Saving an existing moderator would sign the console out at each restart.
-    if moderator is None:
-        save_moderator(context, credentials)
 
 
 if __name__ == "__main__":
