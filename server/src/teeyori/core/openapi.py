@@ -7,7 +7,7 @@ from fastapi.routing import APIRoute
 from pydantic.json_schema import models_json_schema
 
 from teeyori.core.error_handlers import ErrorResponse
-from teeyori.core.schemas import SocketPayload
+from teeyori.core.schemas import ApiModel, SocketPayload
 
 # FastAPI's `model` key would give an error the media type of the route's own response.
 ERROR_CONTENT = {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}}
@@ -32,7 +32,7 @@ class Application(FastAPI):
 
     def openapi(self) -> dict[str, Any]:
         document = super().openapi()
-        extra_models = [ErrorResponse, *SocketPayload.__subclasses__()]
+        extra_models: list[type[ApiModel]] = [ErrorResponse, *SocketPayload.__subclasses__()]
         _, extra_schemas = models_json_schema(
             [(model, "serialization") for model in extra_models],
             ref_template="#/components/schemas/{model}",
