@@ -1,4 +1,4 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { notifyManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 
 import { axiosInstance } from '../api/httpClient';
@@ -16,13 +16,16 @@ axiosInstance.defaults.adapter = handleRequest;
 // The query cache notifies components from a timer, which can fire between a test's steps.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
-// The query cache's garbage collection timers would otherwise keep the Jest process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearInterval: (timer) => clearInterval(timer),
-});
+// Jest leaves timers running after a test file. A sheet's closing timer would then fail the next
+// file, and the query cache's garbage collection timers would keep the process alive.
+const timers = [];
+const startTimer = global.setTimeout;
+global.setTimeout = (...timerArguments) => {
+  const timer = startTimer(...timerArguments);
+  timers.push(timer);
+  return timer;
+};
+afterAll(() => timers.forEach((timer) => clearTimeout(timer)));
 
 beforeEach(async () => {
   await endSession('voluntary');
