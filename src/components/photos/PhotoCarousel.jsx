@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 
-import { spacing } from '../../theme';
-import { Touchable } from '../buttons/Touchable';
+import { sizes, spacing } from '../../theme';
+import { IconButton } from '../buttons/IconButton';
 import { Tag } from '../display/Tag';
 import { Photo } from './Photo';
 
@@ -15,7 +15,7 @@ function configurePanGesture(gesture) {
   gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
 }
 
-/** Pages through `photos` by a swipe or a tap on either side. `style` must give it a size. */
+/** Pages through `photos` by a swipe or with buttons. `style` must give it a size. */
 export function PhotoCarousel({ photos, label, style, counterStyle }) {
   if (photos.length <= 1) {
     return <Photo url={photos[0]?.url} label={label} style={style} />;
@@ -23,7 +23,7 @@ export function PhotoCarousel({ photos, label, style, counterStyle }) {
   // The key resets the position when a recycled list row receives other photos.
   return (
     <PhotoPager
-      key={photos[0].url}
+      key={photos.map((photo) => photo.url).join()}
       photos={photos}
       label={label}
       style={style}
@@ -36,46 +36,54 @@ function PhotoPager({ photos, label, style, counterStyle }) {
   const { t } = useTranslation();
   const carouselRef = useRef(null);
   const [currentIndex, setCurrentIndex] = useState(0);
+  const [layout, setLayout] = useState({ width: 0, height: 0 });
   const total = photos.length;
 
-  function renderSlide({ item, index }) {
+  function renderPhoto(index) {
     return (
-      <View style={styles.fill}>
-        <Photo
-          url={item.url}
-          label={t('carousel.photo', { label, position: index + 1, total })}
-          style={styles.fill}
-        />
-        {index === currentIndex && index > 0 && (
-          <Touchable
-            aria-label={t('carousel.previous')}
-            onPress={() => carouselRef.current.prev()}
-            style={[styles.tapArea, styles.previous]}
-          />
-        )}
-        {index === currentIndex && index < total - 1 && (
-          <Touchable
-            aria-label={t('carousel.next')}
-            onPress={() => carouselRef.current.next()}
-            style={[styles.tapArea, styles.next]}
-          />
-        )}
-      </View>
+      <Photo
+        url={photos[index].url}
+        label={t('carousel.photo', { label, position: index + 1, total })}
+        style={styles.fill}
+      />
     );
   }
 
   return (
-    <View style={[styles.frame, style]}>
-      <Carousel
-        ref={carouselRef}
-        data={photos}
-        loop={false}
-        keyExtractor={(photo) => photo.url}
-        renderItem={renderSlide}
-        onSnapToItem={setCurrentIndex}
-        onConfigurePanGesture={configurePanGesture}
-        style={styles.fill}
-      />
+    <View onLayout={(event) => setLayout(event.nativeEvent.layout)} style={[styles.frame, style]}>
+      {layout.width > 0 ? (
+        <Carousel
+          ref={carouselRef}
+          data={photos}
+          loop={false}
+          defaultIndex={currentIndex}
+          keyExtractor={(photo) => photo.url}
+          renderItem={({ index }) => renderPhoto(index)}
+          onSnapToItem={setCurrentIndex}
+          onConfigurePanGesture={configurePanGesture}
+          style={{ width: layout.width, height: layout.height }}
+        />
+      ) : (
+        renderPhoto(currentIndex)
+      )}
+      {currentIndex > 0 && (
+        <IconButton
+          variant="overlay"
+          icon="chevron-left"
+          label={t('carousel.previous')}
+          onPress={() => carouselRef.current.prev()}
+          style={[styles.button, styles.previous]}
+        />
+      )}
+      {currentIndex < total - 1 && (
+        <IconButton
+          variant="overlay"
+          icon="chevron-right"
+          label={t('carousel.next')}
+          onPress={() => carouselRef.current.next()}
+          style={[styles.button, styles.next]}
+        />
+      )}
       <Tag
         isSmall
         variant="overlay"
@@ -89,8 +97,8 @@ function PhotoPager({ photos, label, style, counterStyle }) {
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   fill: { flex: 1 },
-  tapArea: { position: 'absolute', top: 0, bottom: 0, width: '35%' },
-  previous: { left: 0 },
-  next: { right: 0 },
+  button: { position: 'absolute', top: '50%', marginTop: -sizes.touchTarget / 2 },
+  previous: { left: spacing.xs },
+  next: { right: spacing.xs },
   counter: { position: 'absolute', top: spacing.md, right: spacing.md, pointerEvents: 'none' },
 });
