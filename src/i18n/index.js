@@ -9,5 +9,5 @@ export {
   formatYen,
 } from './formatters';
 export { i18n } from './i18n';
-export { LANGUAGE_PREFERENCES, useLanguageStore, useLanguageSync } from './language';
+export { LANGUAGE_PREFERENCES, useLanguageStore } from './language';
 export { LanguageProvider } from './LanguageProvider';
