@@ -11,7 +11,7 @@ import { Screen } from './Screen';
 const FIELD_CLEARANCE = 56;
 
 /** A scrolling screen that keeps the focused field and `footer` above the keyboard. */
-export function FormScreen({ header, footer, contentStyle, children }) {
+export function FormScreen({ header, footer, scrollRef, contentStyle, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -19,6 +19,7 @@ export function FormScreen({ header, footer, contentStyle, children }) {
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layoutStyles.scrollContent, contentStyle]}
