@@ -32,6 +32,7 @@ def seed_accepted_round(
         type=RoundType.NINE_HOLES,
     )
     golf_round = propose_round(session, proposer_id, match.id, proposal, match.last_activity_at)
+    session.refresh(match)
     set_read_position(session, invitee_id, match.id, match.last_sequence, now)
     accept_round(session, invitee_id, golf_round.id, now, confirm_same_day=False)
 

@@ -1,32 +1,31 @@
+from dataclasses import replace
 from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 
 from teeyori.features.matches.rules import Membership, get_send_restrictions
-from teeyori.models.matches import Match
-from teeyori.models.profiles import Profile
 from tests.support.fakes import NOW
-from tests.support.matches import build_subscription
 
 ONE_SECOND = timedelta(seconds=1)
 
 
-def build_membership(
-    gender="woman",
-    verification="approved",
-    subscription=None,
-    status="active",
-    partner_status="active",
-    closed_at=None,
-):
-    return Membership(
-        match=Match(closed_at=closed_at),
-        profile=Profile(gender=gender, verification=verification, account_status=status),
-        subscription=subscription,
+def build_membership(**fields):
+    membership = Membership(
+        match_id=uuid4(),
+        closed_at=None,
+        last_sequence=0,
+        user_id=uuid4(),
+        status="active",
+        gender="woman",
+        verification="approved",
+        subscription_state=None,
+        current_period_end=None,
         partner_id=uuid4(),
-        partner_profile=Profile(account_status=partner_status),
+        partner_status="active",
+        partner_verification="approved",
     )
+    return replace(membership, **fields)
 
 
 @pytest.mark.parametrize(
@@ -62,15 +61,19 @@ def test_restrictions_without_a_subscription(gender, verification, expected):
     ],
 )
 def test_man_may_send_only_within_a_paid_period(state, period_end, expected):
-    subscription = build_subscription(state=state, current_period_end=period_end)
-    membership = build_membership(gender="man", subscription=subscription)
+    membership = build_membership(
+        gender="man", subscription_state=state, current_period_end=period_end
+    )
 
     assert get_send_restrictions(membership, NOW) == expected
 
 
 def test_premium_does_not_replace_verification():
     membership = build_membership(
-        gender="man", verification="pending", subscription=build_subscription()
+        gender="man",
+        verification="pending",
+        subscription_state="active",
+        current_period_end=NOW + ONE_SECOND,
     )
 
     assert get_send_restrictions(membership, NOW) == ["unverified"]

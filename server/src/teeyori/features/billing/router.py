@@ -24,8 +24,9 @@ def get_subscription(
     if subscription is None:
         return SubscriptionStatus(has_premium=False)
 
+    now = context.clock.now()
     status = SubscriptionStatus(
-        has_premium=has_premium(subscription, context.clock.now()),
+        has_premium=has_premium(subscription.state, subscription.current_period_end, now),
         state=subscription.state,
         plan=subscription.plan,
         current_period_end=subscription.current_period_end,

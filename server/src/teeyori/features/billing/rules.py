@@ -6,12 +6,10 @@ from teeyori.models.subscriptions import Subscription, SubscriptionState
 PAID_STATES = frozenset({SubscriptionState.ACTIVE, SubscriptionState.CANCELED_ACTIVE})
 
 
-def has_premium(subscription: Subscription | None, now: datetime) -> bool:
-    return (
-        subscription is not None
-        and subscription.state in PAID_STATES
-        and now < subscription.current_period_end
-    )
+def has_premium(
+    state: SubscriptionState | None, current_period_end: datetime | None, now: datetime
+) -> bool:
+    return state in PAID_STATES and current_period_end is not None and now < current_period_end
 
 
 def get_next_state(

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, insert, select, update
 from sqlalchemy.orm import Session
 
 from teeyori.core.errors import InvalidInputError
@@ -10,16 +10,22 @@ from teeyori.core.pagination import Page, PageRequest, load_page
 from teeyori.features.chat.schemas import ReadPosition, SendRequest
 from teeyori.features.matches.memberships import get_visible_membership, lock_membership
 from teeyori.features.matches.rules import Membership, can_read_messages, require_send_permission
-from teeyori.features.matches.schemas import MessageResponse, build_message_response
+from teeyori.features.matches.schemas import MessageResponse, redact_message
 from teeyori.features.notifications.schemas import NotificationEvent
 from teeyori.features.notifications.service import queue_notification
-from teeyori.models.matches import MatchMember, Message
+from teeyori.models.matches import Match, MatchMember, Message
 
 MAXIMUM_BODY_LENGTH = 1000
 
-# Built once, because every message runs it.
+# Every message runs these, so they are built once and run on the connection, without the ORM.
 SENT_MESSAGE_QUERY = select(Message).filter_by(
     sender_id=bindparam("sender_id"), client_id=bindparam("client_id")
+)
+MESSAGE_INSERT = insert(Message)
+MATCH_UPDATE = (
+    update(Match)
+    .where(Match.id == bindparam("match_id"))
+    .values(last_sequence=bindparam("sequence"), last_activity_at=bindparam("now"))
 )
 
 
@@ -28,21 +34,21 @@ def send_message(
 ) -> MessageResponse:
     """Store a message. A repeated `client_id` returns the stored one, whatever changed since."""
     membership = lock_membership(session, sender_id, request.match_id)
-    message = session.scalar(
-        SENT_MESSAGE_QUERY, {"sender_id": sender_id, "client_id": request.client_id}
+    parameters = {"sender_id": sender_id, "client_id": request.client_id}
+    if stored_message := session.connection().execute(SENT_MESSAGE_QUERY, parameters).first():
+        return MessageResponse.model_validate(stored_message)
+
+    require_send_permission(membership, now)
+    require_valid_body(request.body)
+    message = append_message(session, membership, request.body, request.client_id, now)
+    queue_notification(
+        session,
+        membership.partner_id,
+        NotificationEvent.MESSAGE,
+        actor_id=sender_id,
+        match_id=request.match_id,
     )
-    if message is None:
-        require_send_permission(membership, now)
-        require_valid_body(request.body)
-        message = append_message(session, membership, request.body, request.client_id, now)
-        queue_notification(
-            session,
-            membership.partner_id,
-            NotificationEvent.MESSAGE,
-            actor_id=sender_id,
-            match_id=request.match_id,
-        )
-    return build_message_response(message, membership.profile)
+    return message
 
 
 def require_valid_body(body: str) -> None:
@@ -62,28 +68,27 @@ def append_message(
     now: datetime,
     *,
     round_id: UUID | None = None,
-) -> Message:
-    """Add a message by the member of a locked `membership`, and emit it to both members."""
-    match = membership.match
-    match.last_sequence += 1
-    match.last_activity_at = now
-    message = Message(
+) -> MessageResponse:
+    """Add a message and emit it to both members. Call `lock_membership` before each message."""
+    message = MessageResponse(
         id=uuid4(),
-        match_id=match.id,
-        sequence=match.last_sequence,
+        match_id=membership.match_id,
+        sequence=membership.last_sequence + 1,
         sender_id=membership.user_id,
         client_id=client_id,
         body=body,
         round_id=round_id,
         created_at=now,
+        read_at=None,
     )
-    session.add(message)
-    for user_id, profile in (
-        (membership.user_id, membership.profile),
-        (membership.partner_id, membership.partner_profile),
-    ):
-        response = build_message_response(message, profile)
-        queue_socket_event(session, user_id, "message:new", response)
+    connection = session.connection()
+    connection.execute(MESSAGE_INSERT, dict(message))
+    connection.execute(
+        MATCH_UPDATE, {"match_id": message.match_id, "sequence": message.sequence, "now": now}
+    )
+    partner_message = redact_message(message, membership.partner_verification)
+    queue_socket_event(session, membership.partner_id, "message:new", partner_message)
+    queue_socket_event(session, membership.user_id, "message:new", message)
     return message
 
 
@@ -95,7 +100,10 @@ def load_message_page(
         Message.match_id == match_id, Message.sequence > after_sequence
     )
     messages, next_cursor = load_page(session, statement, [Message.sequence], page_request)
-    items = [build_message_response(message, membership.profile) for message in messages]
+    items = [
+        redact_message(MessageResponse.model_validate(message), membership.verification)
+        for message in messages
+    ]
     return Page(items=items, next_cursor=next_cursor)
 
 
@@ -104,8 +112,8 @@ def set_read_position(
 ) -> None:
     membership = lock_membership(session, user_id, match_id)
     member = session.get_one(MatchMember, (match_id, user_id))
-    read_sequence = min(sequence, membership.match.last_sequence)
-    if read_sequence <= member.read_sequence or not can_read_messages(membership.profile):
+    read_sequence = min(sequence, membership.last_sequence)
+    if read_sequence <= member.read_sequence or not can_read_messages(membership.verification):
         return
 
     session.execute(

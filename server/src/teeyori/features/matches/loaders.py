@@ -17,7 +17,8 @@ from teeyori.features.matches.schemas import (
     MatchCategory,
     MatchPartner,
     MatchResponse,
-    build_message_response,
+    MessageResponse,
+    redact_message,
 )
 from teeyori.features.media.urls import Viewer
 from teeyori.features.profiles.loaders import load_profile_summaries, load_public_profiles
@@ -79,14 +80,15 @@ def select_unread_counts(user_id: UUID) -> Select[UUID, int]:
 def load_match_responses(
     session: Session, viewer: Viewer, memberships: Sequence[Membership]
 ) -> list[MatchResponse]:
-    match_ids = [membership.match.id for membership in memberships]
+    match_ids = [membership.match_id for membership in memberships]
+    matches = load_matches(session, match_ids)
     partners = load_partners(session, viewer, memberships)
     last_messages = load_last_messages(session, match_ids)
     unread_counts = load_unread_counts(session, viewer.id, match_ids)
     members = load_match_members(session, match_ids)
 
     def build_response(membership: Membership) -> MatchResponse:
-        match = membership.match
+        match = matches[membership.match_id]
         message = last_messages.get(match.id)
         return MatchResponse(
             id=match.id,
@@ -95,7 +97,7 @@ def load_match_responses(
             last_activity_at=match.last_activity_at,
             is_closed=match.closed_at is not None,
             is_acknowledged=members[match.id, viewer.id].is_acknowledged,
-            last_message=build_message_response(message, membership.profile) if message else None,
+            last_message=redact_message(message, membership.verification) if message else None,
             unread_count=unread_counts.get(match.id, 0),
             read_sequence=members[match.id, viewer.id].read_sequence,
             partner_read_sequence=members[match.id, membership.partner_id].read_sequence,
@@ -110,7 +112,7 @@ def load_partners(
 ) -> dict[UUID, MatchPartner]:
     partner_ids = [membership.partner_id for membership in memberships]
     open_match_partner_ids = [
-        membership.partner_id for membership in memberships if membership.match.closed_at is None
+        membership.partner_id for membership in memberships if membership.closed_at is None
     ]
     summaries = load_profile_summaries(session, viewer, partner_ids)
     profiles = load_public_profiles(session, viewer, open_match_partner_ids)
@@ -124,13 +126,20 @@ def load_partners(
     }
 
 
-def load_last_messages(session: Session, match_ids: Collection[UUID]) -> dict[UUID, Message]:
+def load_matches(session: Session, match_ids: Collection[UUID]) -> dict[UUID, Match]:
+    matches = session.scalars(select(Match).where(Match.id.in_(match_ids)))
+    return {match.id: match for match in matches}
+
+
+def load_last_messages(
+    session: Session, match_ids: Collection[UUID]
+) -> dict[UUID, MessageResponse]:
     messages = session.scalars(
         select(Message)
         .join_from(Match, Message)
         .where(Match.id.in_(match_ids), Message.sequence == Match.last_sequence)
     )
-    return {message.match_id: message for message in messages}
+    return {message.match_id: MessageResponse.model_validate(message) for message in messages}
 
 
 def load_unread_counts(

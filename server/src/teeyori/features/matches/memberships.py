@@ -23,7 +23,20 @@ IS_MATCH_VISIBLE = ~exists().where(
 
 # These are built once, because every message runs them.
 MEMBERSHIPS_QUERY = (
-    select(Match, Profile, Subscription, MatchMember.partner_id, PartnerProfile)
+    select(
+        MatchMember.match_id,
+        Match.closed_at,
+        Match.last_sequence,
+        MatchMember.user_id,
+        Profile.account_status.label("status"),
+        Profile.gender,
+        Profile.verification,
+        Subscription.state.label("subscription_state"),
+        Subscription.current_period_end,
+        MatchMember.partner_id,
+        PartnerProfile.account_status.label("partner_status"),
+        PartnerProfile.verification.label("partner_verification"),
+    )
     .join_from(MatchMember, Match)
     .join(Profile, Profile.user_id == MatchMember.user_id)
     .outerjoin(Subscription, Subscription.user_id == MatchMember.user_id)
@@ -45,8 +58,8 @@ def load_visible_memberships(
     session: Session, user_id: UUID, match_ids: Collection[UUID]
 ) -> dict[UUID, Membership]:
     statement = MEMBERSHIPS_QUERY.where(MatchMember.match_id.in_(match_ids), IS_MATCH_VISIBLE)
-    rows = session.execute(statement, {"user_id": user_id})
-    return {row.Match.id: Membership(*row) for row in rows}
+    rows = session.execute(statement, {"user_id": user_id}).mappings()
+    return {row["match_id"]: Membership(**row) for row in rows}
 
 
 def get_visible_membership(session: Session, user_id: UUID, match_id: UUID) -> Membership:
@@ -63,8 +76,11 @@ def lock_membership(session: Session, user_id: UUID, match_id: UUID) -> Membersh
     as `closed` like the partner's.
     """
     parameters = {"user_id": user_id, "match_id": match_id}
-    partner_id = session.scalar(PARTNER_ID_QUERY, parameters)
+    # The connection runs a statement in half the time of the session, but does not autoflush.
+    session.flush()
+    connection = session.connection()
+    partner_id = connection.scalar(PARTNER_ID_QUERY, parameters)
     if partner_id is None:
         raise MatchNotFoundError(match_id)
     lock_users(session, user_id, partner_id)
-    return Membership(*session.execute(MEMBERSHIP_QUERY, parameters).one())
+    return Membership(**connection.execute(MEMBERSHIP_QUERY, parameters).mappings().one())

@@ -7,9 +7,8 @@ from uuid import UUID
 
 from teeyori.core.errors import ForbiddenError
 from teeyori.features.billing.rules import has_premium
-from teeyori.models.matches import Match
-from teeyori.models.profiles import Gender, Profile, VerificationState
-from teeyori.models.subscriptions import Subscription
+from teeyori.models.profiles import Gender, VerificationState
+from teeyori.models.subscriptions import SubscriptionState
 from teeyori.models.users import UserStatus
 
 
@@ -30,18 +29,21 @@ ERROR_CODES = {
 
 @dataclass(frozen=True)
 class Membership:
-    """A match from the side of the member who owns `profile` and `subscription`."""
+    """A match from the side of the member `user_id`."""
 
-    match: Match
-    profile: Profile
-    subscription: Subscription | None
+    match_id: UUID
+    closed_at: datetime | None
+    last_sequence: int
+    user_id: UUID
+    status: UserStatus
+    gender: Gender
+    verification: VerificationState
+    subscription_state: SubscriptionState | None
+    current_period_end: datetime | None
     partner_id: UUID
-    # None once a deleted partner's data is purged.
-    partner_profile: Profile | None
-
-    @property
-    def user_id(self) -> UUID:
-        return self.profile.user_id
+    # These are None once a deleted partner's profile is purged.
+    partner_status: UserStatus | None
+    partner_verification: VerificationState | None
 
 
 def get_send_restrictions(membership: Membership, now: datetime) -> list[SendRestriction]:
@@ -50,15 +52,16 @@ def get_send_restrictions(membership: Membership, now: datetime) -> list[SendRes
     A restriction that the member cannot resolve is returned alone, so that the app never offers
     a plan for a conversation that the plan would not unlock.
     """
-    if membership.match.closed_at is not None:
+    if membership.closed_at is not None:
         return [SendRestriction.CLOSED]
-    if not (is_active(membership.profile) and is_active(membership.partner_profile)):
+    if membership.status != UserStatus.ACTIVE or membership.partner_status != UserStatus.ACTIVE:
         return [SendRestriction.PARTNER_UNAVAILABLE]
 
     restrictions = []
-    if membership.profile.verification != VerificationState.APPROVED:
+    if membership.verification != VerificationState.APPROVED:
         restrictions.append(SendRestriction.UNVERIFIED)
-    if membership.profile.gender == Gender.MAN and not has_premium(membership.subscription, now):
+    is_premium = has_premium(membership.subscription_state, membership.current_period_end, now)
+    if membership.gender == Gender.MAN and not is_premium:
         restrictions.append(SendRestriction.PREMIUM_REQUIRED)
     return restrictions
 
@@ -67,14 +70,10 @@ def require_send_permission(membership: Membership, now: datetime) -> None:
     if restrictions := get_send_restrictions(membership, now):
         raise ForbiddenError(
             ERROR_CODES[restrictions[0]],
-            f"sending in match {membership.match.id} is restricted: {', '.join(restrictions)}",
+            f"sending in match {membership.match_id} is restricted: {', '.join(restrictions)}",
         )
 
 
-def can_read_messages(profile: Profile | None) -> bool:
-    """Japanese law requires an age check before a member receives message content."""
-    return profile is not None and profile.verification == VerificationState.APPROVED
-
-
-def is_active(profile: Profile | None) -> bool:
-    return profile is not None and profile.account_status == UserStatus.ACTIVE
+def can_read_messages(verification: VerificationState | None) -> bool:
+    """Japan requires an age check before a member receives message content."""
+    return verification == VerificationState.APPROVED

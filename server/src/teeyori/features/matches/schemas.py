@@ -7,8 +7,7 @@ from pydantic import Field
 from teeyori.core.schemas import ResponseModel, SocketPayload
 from teeyori.features.matches.rules import SendRestriction, can_read_messages
 from teeyori.features.profiles.schemas import PublicProfile
-from teeyori.models.matches import Message
-from teeyori.models.profiles import Profile
+from teeyori.models.profiles import VerificationState
 
 
 class MatchCategory(StrEnum):
@@ -69,8 +68,10 @@ class UnreadCount(ResponseModel):
     unread_count: int
 
 
-def build_message_response(message: Message, viewer_profile: Profile | None) -> MessageResponse:
-    response = MessageResponse.model_validate(message)
-    if not can_read_messages(viewer_profile):
-        response.body = None
-    return response
+def redact_message(
+    message: MessageResponse, viewer_verification: VerificationState | None
+) -> MessageResponse:
+    """Return `message` without its body if the viewer may not read it."""
+    if can_read_messages(viewer_verification):
+        return message
+    return message.model_copy(update={"body": None})

@@ -32,7 +32,7 @@ def get_round(session: Session, user_id: UUID, round_id: UUID) -> Round:
 def load_round_response(
     session: Session, user_id: UUID, golf_round: Round, now: datetime
 ) -> RoundResponse:
-    return build_round_response(golf_round, session.get(Profile, user_id), now)
+    return build_round_response(golf_round, session.get_one(Profile, user_id), now)
 
 
 def has_accepted_round(session: Session, user_id: UUID, day: date) -> bool:
@@ -62,7 +62,7 @@ def load_upcoming_round_page(
     rounds, next_cursor = load_page(
         session, statement, [Round.starts_at, Round.id], page_request, ascending=True
     )
-    viewer_profile = session.get(Profile, viewer.id)
+    viewer_profile = session.get_one(Profile, viewer.id)
     partner_ids = [get_partner_id(golf_round, viewer.id) for golf_round in rounds]
     partners = load_profile_summaries(session, viewer, partner_ids)
     items = [

@@ -55,7 +55,7 @@ class UpcomingRound(RoundResponse):
 
 
 def build_round_response(
-    golf_round: Round, viewer_profile: Profile | None, now: datetime
+    golf_round: Round, viewer_profile: Profile, now: datetime
 ) -> RoundResponse:
     response = RoundResponse(
         id=golf_round.id,
@@ -65,7 +65,7 @@ def build_round_response(
         state=golf_round.state,
         is_past=golf_round.starts_at <= now,
     )
-    if can_read_messages(viewer_profile):
+    if can_read_messages(viewer_profile.verification):
         local_start = golf_round.starts_at.astimezone(JAPAN_TIMEZONE)
         response.day = local_start.date()
         response.tee_time = f"{local_start:%H:%M}"
