@@ -61,6 +61,26 @@ def test_image_is_stored_upright(image_format, orientation, sensor_transposition
     assert image.getpixel((16, 8)) == approximate_color(RED)
 
 
+def test_damaged_exif_field_does_not_prevent_rotation():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    # Relabels the text field as a numeric one.
+    damaged_exif = exif.tobytes().replace(
+        ExifTags.Base.Make.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2)
+    )
+
+    image = convert_content(encode_image(build_marked_image(), exif=damaged_exif))
+
+    assert image.size == (64, 128)
+
+
+def test_unreadable_exif_block_is_ignored():
+    content = encode_image(build_marked_image(), exif=b"Exif\0\0damaged block")
+
+    assert convert_content(content).size == (128, 64)
+
+
 @pytest.mark.parametrize("size", ImageSize)
 def test_metadata_is_removed(size):
     exif = Image.Exif()

@@ -1,10 +1,11 @@
 """Conversion of an uploaded image to upright sRGB JPEG files without metadata."""
 
+import struct
 from contextlib import suppress
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms
 from pillow_heif import register_heif_opener
 
 from teeyori.core.errors import InvalidInputError, TooLargeError
@@ -17,6 +18,15 @@ MAX_PIXEL_COUNT = 64_500_000
 MAX_SIDE_LENGTH = 32_000
 LONGEST_SIDE_BY_SIZE = {ImageSize.FULL: 1600, ImageSize.THUMBNAIL: 600}
 JPEG_QUALITY = 85
+TRANSPOSITIONS_BY_EXIF_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 # One thread, so that a HEIC upload occupies one core, as the other formats do.
 register_heif_opener(decode_threads=1)
@@ -54,7 +64,7 @@ def normalize_image(source: Image.Image) -> Image.Image:
     # Lets a JPEG decode directly at a reduced scale.
     source.draft(None, calculate_dimensions(source, ImageSize.FULL))
     image = shrink_image(convert_to_8_bit_channels(source), ImageSize.FULL)
-    image = ImageOps.exif_transpose(image)
+    image = apply_exif_orientation(image)
     image = convert_to_srgb(composite_on_white(image), source.info.get("icc_profile"))
     image.info.clear()
     return image
@@ -76,6 +86,19 @@ def convert_to_8_bit_channels(image: Image.Image) -> Image.Image:
     if image.has_transparency_data and image.mode != "RGBA":
         return image.convert("RGBA")
     return image.convert("RGB") if image.mode in {"1", "P"} else image
+
+
+def apply_exif_orientation(image: Image.Image) -> Image.Image:
+    """Return `image` upright, or unchanged if its orientation is unreadable.
+
+    `ImageOps.exif_transpose` also rewrites the EXIF block, and raises if any field is damaged.
+    """
+    try:
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except (IndexError, SyntaxError, struct.error):
+        return image
+    transposition = TRANSPOSITIONS_BY_EXIF_ORIENTATION.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
 
 
 def composite_on_white(image: Image.Image) -> Image.Image:
