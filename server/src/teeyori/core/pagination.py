@@ -28,6 +28,7 @@ SORT_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
         ]
     ),
     int: TypeAdapter(Annotated[int, Field(ge=0, lt=2**31)]),
+    str: TypeAdapter(Annotated[str, Field(pattern=r"^[^\x00]*$")]),
     UUID: TypeAdapter(UUID),
 }
 

@@ -1,12 +1,19 @@
+import unicodedata
 from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Dialect, ForeignKeyConstraint, Index, Integer, TypeDecorator
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import Dialect, ForeignKeyConstraint, Index, Integer, String, TypeDecorator
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from teeyori.models.base import Base
 from teeyori.models.users import UserStatus
+
+HIRAGANA_BY_KATAKANA = {code: code - 0x60 for code in range(ord("ァ"), ord("ヶ") + 1)}
+# NFKC can lengthen a nickname, and its search key must fit in a cursor.
+SEARCH_KEY_LENGTH = 20
+# The C collation orders by code point, as SQLite does, so that a prefix is one index range.
+CODE_POINT_ORDERED_STRING = String().with_variant(String(collation="C"), "postgresql")
 
 
 class Gender(StrEnum):
@@ -57,12 +64,19 @@ class PurposeMask(TypeDecorator[list[Purpose]]):
         return [purpose for index, purpose in enumerate(Purpose) if value & (1 << index)]
 
 
+def build_search_key(nickname: str) -> str:
+    """Return `nickname` without the differences of letter case, width and kana script."""
+    folded_nickname = unicodedata.normalize("NFKC", nickname).casefold()
+    return folded_nickname.translate(HIRAGANA_BY_KATAKANA)[:SEARCH_KEY_LENGTH]
+
+
 class Profile(Base):
     __tablename__ = "profiles"
     __table_args__ = (
         ForeignKeyConstraint(
             ["user_id", "account_status"], ["users.id", "users.status"], onupdate="CASCADE"
         ),
+        Index(None, "search_key", "user_id"),
         # Covers every column that candidate ranking reads.
         Index(
             "ix_profiles_ranking",
@@ -94,8 +108,14 @@ class Profile(Base):
     purposes: Mapped[list[Purpose]] = mapped_column(PurposeMask)
     years_playing: Mapped[int]
     nickname: Mapped[str]
+    search_key: Mapped[str] = mapped_column(CODE_POINT_ORDERED_STRING)
     bio: Mapped[str]
     photo_keys: Mapped[list[str]]
+
+    @validates("nickname")
+    def update_search_key(self, _attribute_name: str, nickname: str) -> str:
+        self.search_key = build_search_key(nickname)
+        return nickname
 
     @property
     def is_verified(self) -> bool:

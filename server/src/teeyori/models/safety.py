@@ -25,11 +25,15 @@ class ReportState(StrEnum):
 
 class Report(Base):
     __tablename__ = "reports"
-    __table_args__ = (Index(None, "state", "target_user_id", "reporter_id"),)
+    __table_args__ = (
+        Index(None, "state", "target_user_id", "reporter_id"),
+        Index(None, "state", "created_at", "id"),
+        Index(None, "target_user_id", "state", "created_at", "id"),
+    )
 
     id: Mapped[UuidPrimaryKey]
     reporter_id: Mapped[UserReference] = mapped_column(index=True)
-    target_user_id: Mapped[UserReference] = mapped_column(index=True)
+    target_user_id: Mapped[UserReference]
     # Not a foreign key: the report outlives the post.
     post_id: Mapped[UUID | None]
     reason: Mapped[ReportReason]
@@ -37,8 +41,9 @@ class Report(Base):
     state: Mapped[ReportState] = mapped_column(default=ReportState.OPEN)
     # A copy of the reported content; null after its retention period.
     evidence: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
+    # Set by the resolution or the target's account deletion, and cleared with `evidence`.
+    evidence_expires_at: Mapped[datetime | None] = mapped_column(index=True)
     created_at: Mapped[datetime]
-    resolved_at: Mapped[datetime | None]
 
 
 class EvidenceImage(Base):

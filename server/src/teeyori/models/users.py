@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import uuid4
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from teeyori.models.base import Base, UserReference, UuidPrimaryKey
@@ -23,8 +23,11 @@ class User(Base):
     """An account. The row outlives deletion, anonymized, because messages refer to it."""
 
     __tablename__ = "users"
-    # Referenced by the foreign key of `Profile.account_status`.
-    __table_args__ = (UniqueConstraint("id", "status"),)
+    __table_args__ = (
+        # Referenced by the foreign key of `Profile.account_status`.
+        UniqueConstraint("id", "status"),
+        Index(None, "status", "created_at", "id"),
+    )
 
     id: Mapped[UuidPrimaryKey]
     auth_id: Mapped[str] = mapped_column(unique=True, default=lambda: uuid4().hex)
@@ -32,9 +35,10 @@ class User(Base):
     password_hash: Mapped[str | None]
     signup_birth_date: Mapped[date | None]
     role: Mapped[UserRole] = mapped_column(default=UserRole.MEMBER)
-    status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE, index=True)
+    status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
     created_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
+    purged_at: Mapped[datetime | None]
 
 
 class AuthSession(Base):

@@ -37,13 +37,18 @@ def upgrade() -> None:
         ),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(), nullable=True),
+        sa.Column("purged_at", sa.DateTime(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("id", "status", name=op.f("uq_users_id_status")),
     )
     with op.batch_alter_table("users", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_users_status"), ["status"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_users_status_created_at_id"),
+            ["status", "created_at", "id"],
+            unique=False,
+        )
 
     op.create_table(
         "applied_billing_events",
@@ -89,6 +94,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
     with op.batch_alter_table("audit_entries", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_audit_entries_action_created_at_id"),
+            ["action", "created_at", "id"],
+            unique=False,
+        )
         batch_op.create_index(
             batch_op.f("ix_audit_entries_created_at_id"), ["created_at", "id"], unique=False
         )
@@ -306,6 +316,11 @@ def upgrade() -> None:
         sa.Column("purposes", sa.Integer(), nullable=False),
         sa.Column("years_playing", sa.Integer(), nullable=False),
         sa.Column("nickname", sa.String(), nullable=False),
+        sa.Column(
+            "search_key",
+            sa.String().with_variant(sa.String(collation="C"), "postgresql"),
+            nullable=False,
+        ),
         sa.Column("bio", sa.String(), nullable=False),
         sa.Column("photo_keys", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -333,6 +348,9 @@ def upgrade() -> None:
                 "last_active_at",
             ],
             unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_profiles_search_key_user_id"), ["search_key", "user_id"], unique=False
         )
 
     op.create_table(
@@ -364,8 +382,8 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("evidence", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("evidence_expires_at", sa.DateTime(), nullable=True),
         sa.Column("created_at", sa.DateTime(), nullable=False),
-        sa.Column("resolved_at", sa.DateTime(), nullable=True),
         sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
         sa.ForeignKeyConstraint(
             ["target_user_id"], ["users.id"], name=op.f("fk_reports_target_user_id")
@@ -373,14 +391,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
     )
     with op.batch_alter_table("reports", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_reports_evidence_expires_at"), ["evidence_expires_at"], unique=False
+        )
         batch_op.create_index(batch_op.f("ix_reports_reporter_id"), ["reporter_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_reports_state_created_at_id"),
+            ["state", "created_at", "id"],
+            unique=False,
+        )
         batch_op.create_index(
             batch_op.f("ix_reports_state_target_user_id_reporter_id"),
             ["state", "target_user_id", "reporter_id"],
             unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_reports_target_user_id"), ["target_user_id"], unique=False
+            batch_op.f("ix_reports_target_user_id_state_created_at_id"),
+            ["target_user_id", "state", "created_at", "id"],
+            unique=False,
         )
 
     op.create_table(
