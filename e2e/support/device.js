@@ -45,7 +45,10 @@ export async function pickPhotos(button, ...paths) {
 /** Opens the picker of a date or time `field`, and selects `value`: `YYYY-MM-DD` or `HH:mm`. */
 export async function pickDateTime(field, value) {
   await field.click();
-  await field.page().locator('.system-picker').last().fill(value);
+  const picker = field.page().locator('.system-sheet');
+  await picker.locator('input').fill(value);
+  await picker.getByRole('button', { name: 'Done' }).click();
+  await picker.waitFor({ state: 'detached' });
 }
 
 /** Changes settings of dev/preview/deviceSettings.js, as the control panel does. */

@@ -16,7 +16,7 @@ export function LastMailedCode() {
   if (!message) {
     return (
       <div className="mailed-code">
-        <p>No mail yet. Codes for sign-up and sign-in appear here.</p>
+        <p>No mail yet. Each code that the server sends appears here.</p>
       </div>
     );
   }

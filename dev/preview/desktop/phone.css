@@ -54,16 +54,16 @@
     position: absolute;
     left: 50%;
     translate: -50%;
-    border-radius: 16px;
     pointer-events: none;
   }
 
   /* The camera cutout. */
   &::before {
-    top: 10px;
-    width: 112px;
-    height: 31px;
-    background: #000;
+    top: -1px;
+    width: 144px;
+    height: 32px;
+    border-radius: 0 0 20px 20px;
+    background: #0e0c10;
   }
 
   /* The home indicator. */
@@ -71,6 +71,7 @@
     bottom: 8px;
     width: 134px;
     height: 5px;
+    border-radius: 3px;
     background: var(--text);
   }
 }

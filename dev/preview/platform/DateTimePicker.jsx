@@ -1,7 +1,9 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useRef } from 'react';
+
+import { SystemSheet } from '../system/SystemSheet';
 
 /**
- * An inline picker, as on iOS: it reports its initial value and then each complete value in range.
+ * A system dialog, as on Android: it reports the confirmed value and then closes.
  *
  * @param {import('../../../src/platform/types').DateTimePickerProps} props
  */
@@ -9,31 +11,29 @@ export function DateTimePicker({
   mode,
   value,
   onChange,
+  onClose,
   minimumDate,
   maximumDate,
   accessibilityLabel,
 }) {
-  const reportInitialValue = useEffectEvent(() => onChange(value));
-  useEffect(() => {
-    reportInitialValue();
-  }, []);
-
-  function handleChange({ target }) {
-    if (target.validity.valid) {
-      onChange(target.value);
-    }
-  }
+  const inputRef = useRef(null);
 
   return (
-    <input
-      className="system-picker"
-      type={mode}
-      required
-      defaultValue={value}
-      min={minimumDate}
-      max={maximumDate}
-      aria-label={accessibilityLabel}
-      onChange={handleChange}
-    />
+    <SystemSheet
+      title={accessibilityLabel}
+      onConfirm={() => onChange(inputRef.current.value)}
+      onClose={onClose}
+    >
+      <input
+        className="system-picker"
+        ref={inputRef}
+        type={mode}
+        required
+        defaultValue={value}
+        min={minimumDate}
+        max={maximumDate}
+        aria-label={accessibilityLabel}
+      />
+    </SystemSheet>
   );
 }

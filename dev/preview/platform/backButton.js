@@ -13,7 +13,8 @@ export function bindBackButton() {
   window.addEventListener(
     'keydown',
     (event) => {
-      if (event.key === 'Escape' && !event.isComposing) {
+      const isInSystemSheet = event.target.closest('dialog') !== null;
+      if (event.key === 'Escape' && !event.isComposing && !isInSystemSheet) {
         [...listeners].reverse().some((listener) => listener());
       }
     },

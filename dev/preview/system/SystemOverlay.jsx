@@ -2,6 +2,7 @@ import './system.css';
 
 import { PermissionSwitches } from '../controls/PermissionSwitches';
 import logoUrl from '../logo.svg';
+import { SystemSheet } from './SystemSheet';
 import { useSystemStore } from './systemStore';
 
 function SystemNotification({ title, body, onPress }) {
@@ -22,22 +23,6 @@ function SystemNotification({ title, body, onPress }) {
         ×
       </button>
     </section>
-  );
-}
-
-function showDialog(dialog) {
-  dialog?.showModal();
-}
-
-function SystemSheet({ title, onClose, children }) {
-  return (
-    <dialog className="system-sheet" aria-label={title} ref={showDialog} onClose={onClose}>
-      <form method="dialog">
-        <h2>{title}</h2>
-        <button type="submit">Done</button>
-      </form>
-      {children}
-    </dialog>
   );
 }
 

@@ -8,15 +8,16 @@
 
 .system-picker {
   box-sizing: border-box;
-  height: 52px;
-  margin-top: 8px;
+  width: 100%;
+  height: 56px;
+  margin-top: 4px;
   padding: 0 16px;
   border: 0;
   border-radius: 16px;
   background: var(--surface);
   color: var(--text);
   font:
-    16px Figtree-Medium,
+    20px Figtree-Medium,
     sans-serif;
 }
 
@@ -71,11 +72,6 @@
     background: rgb(0 0 0 / 40%);
   }
 
-  form {
-    display: flex;
-    justify-content: space-between;
-  }
-
   h2,
   button {
     font:
@@ -84,8 +80,11 @@
   }
 
   button {
+    position: absolute;
+    top: 14px;
+    right: 8px;
+    padding: 12px;
     border: 0;
-    outline: none;
     background: none;
     color: var(--accent);
     cursor: pointer;
