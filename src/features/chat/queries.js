@@ -1,3 +1,56 @@
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { fetchMatch, fetchMatches, fetchUnreadCount } from '../../api/matches';
+import { usePagedQuery } from '../../api/pagedQuery';
+import { queryKeys } from '../../api/queryKeys';
+import { buildHistoryOptions } from './messageHistory';
+import { useOutboxStore } from './store';
+
+export const matchKeys = {
+  lists: [...queryKeys.matches, 'list'],
+  details: [...queryKeys.matches, 'detail'],
+  unreadCount: [...queryKeys.matches, 'unreadCount'],
+};
+
+/** @param {'new' | 'conversations' | 'unacknowledged'} category */
+export function useMatchList(category) {
+  return usePagedQuery({
+    queryKey: [...matchKeys.lists, category],
+    fetchPage: (page) => fetchMatches(category, page),
+  });
+}
+
+function findListedMatch(queryClient, matchId) {
+  return queryClient
+    .getQueriesData({ queryKey: matchKeys.lists })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((match) => match.id === matchId);
+}
+
+/** Starts from the row of a cached list, so that a conversation opens at once, also offline. */
+export function useMatch(matchId) {
+  const queryClient = useQueryClient();
+
+  return useQuery({
+    queryKey: [...matchKeys.details, matchId],
+    queryFn: () => fetchMatch(matchId),
+    initialData: () => findListedMatch(queryClient, matchId),
+    staleTime: 0,
+  });
+}
+
+/** `data` is the loaded messages, oldest first. The next page has older ones. */
+export function useMessageHistory(matchId) {
+  return useInfiniteQuery(buildHistoryOptions(matchId));
+}
+
 export function useUnreadMessageCount() {
-  return 0;
+  const { data } = useQuery({ queryKey: matchKeys.unreadCount, queryFn: fetchUnreadCount });
+  return data?.unreadCount ?? 0;
+}
+
+/** Counts the messages that a voluntary sign-out would discard. */
+export function useUnsentMessageCount() {
+  return useOutboxStore((state) => state.messages.length);
 }

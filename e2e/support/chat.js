@@ -1,0 +1,15 @@
+export function openMatchList(page, t) {
+  return page.getByRole('tab', { name: t('shell:tabs.matches') }).click();
+}
+
+export async function openConversation(page, t, nickname) {
+  await openMatchList(page, t);
+  await page.getByRole('button', { name: new RegExp(`^${nickname}`) }).click();
+  await page.getByRole('button', { name: t('chat:header.menu') }).waitFor();
+}
+
+/** Types `body` into the open conversation and presses Send. */
+export async function submitMessage(page, t, body) {
+  await page.getByRole('textbox', { name: t('chat:composer.label') }).fill(body);
+  await page.getByRole('button', { name: t('chat:composer.send'), exact: true }).click();
+}

@@ -1,0 +1,105 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../../components';
+import { radii, shadows, spacing } from '../../../theme';
+import { buildMessageRows } from '../messageRows';
+import { useMessageHistory } from '../queries';
+import { useUnsentMessages } from '../store';
+import { useReadReceipt } from '../useReadReceipt';
+import { ConversationSkeleton } from './ConversationSkeleton';
+import { HistoryHeader } from './HistoryHeader';
+import { MessageRow } from './MessageRow';
+
+const NO_MESSAGES = [];
+// The distance from the end, in list heights, within which the list follows new messages.
+const AUTOSCROLL_THRESHOLD = 0.5;
+const SCROLL_ANCHOR = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,
+  // The keyboard resizes the list on every frame, which would restart an animation each time.
+  animateAutoScrollToBottom: false,
+};
+
+export function MessageList({ match, RoundCard }) {
+  const { t } = useTranslation('chat');
+  const listRef = useRef(null);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const historyQuery = useMessageHistory(match.id);
+  const storedMessages = historyQuery.data ?? NO_MESSAGES;
+  const unsentMessages = useUnsentMessages(match.id);
+  const lastUnsentId = unsentMessages.at(-1)?.clientId;
+  const rows = useMemo(
+    () => buildMessageRows(storedMessages, unsentMessages, match.partnerReadSequence),
+    [match.partnerReadSequence, storedMessages, unsentMessages],
+  );
+
+  useReadReceipt(match, storedMessages);
+
+  useEffect(() => {
+    if (lastUnsentId) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }, [lastUnsentId]);
+
+  async function loadOlderMessages() {
+    // A query runs one fetch at a time, so a catch-up in progress must finish first.
+    const { hasNextPage } = historyQuery.isRefetching
+      ? await historyQuery.refetch({ cancelRefetch: false })
+      : historyQuery;
+    if (hasNextPage) {
+      await historyQuery.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  function handleScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {
+    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setIsAtEnd(distanceToEnd <= layoutMeasurement.height * AUTOSCROLL_THRESHOLD);
+  }
+
+  if (historyQuery.isPending && match.lastMessage) {
+    return <ConversationSkeleton />;
+  }
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        role="log"
+        aria-label={t('list.messages')}
+        tabIndex={0}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => (row.message.roundId ? 'round' : 'text')}
+        renderItem={({ item }) => <MessageRow row={item} match={match} RoundCard={RoundCard} />}
+        ListHeaderComponent={<HistoryHeader match={match} historyQuery={historyQuery} />}
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        onStartReached={loadOlderMessages}
+        onStartReachedThreshold={1}
+        onScroll={handleScroll}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      {!isAtEnd && (
+        <IconButton
+          icon="chevron-down"
+          label={t('scrollToLatest')}
+          onPress={() => listRef.current.scrollToEnd({ animated: true })}
+          style={styles.latestButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  latestButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.md,
+    borderRadius: radii.field,
+    boxShadow: shadows.control,
+  },
+});

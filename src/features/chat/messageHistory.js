@@ -1,0 +1,95 @@
+/**
+ * The cached messages of each match: pages of consecutive sequence numbers, newest first. Messages
+ * never change, so a refetch requests only those that are newer than the cache.
+ */
+import { fetchMessages } from '../../api/matches';
+import { queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
+
+const PAGE_SIZE = 50;
+// New messages extend the first page. The limit keeps the stored cache small.
+const MAX_PAGE_SIZE = 200;
+
+function getQueryKey(matchId) {
+  return [...queryKeys.messages, matchId];
+}
+
+function getLastSequence(page) {
+  return page?.items[0]?.sequence ?? 0;
+}
+
+function isMessageCached({ matchId, sequence }) {
+  return getLastSequence(queryClient.getQueryData(getQueryKey(matchId))?.pages[0]) >= sequence;
+}
+
+function findReusablePage(matchId, cursor) {
+  const history = queryClient.getQueryData(getQueryKey(matchId));
+  const page = history?.pages[history.pageParams.indexOf(cursor)];
+  // A body is null until the member is verified.
+  const isReusable =
+    page && page.items.length <= MAX_PAGE_SIZE && page.items.every(({ body }) => body !== null);
+  return isReusable ? page : null;
+}
+
+async function loadPage(matchId, cursor, signal) {
+  const request = { cursor, limit: PAGE_SIZE, signal };
+  const cachedPage = findReusablePage(matchId, cursor);
+  if (!cachedPage) {
+    return fetchMessages(matchId, request);
+  }
+  if (cursor) {
+    return cachedPage;
+  }
+  const afterSequence = getLastSequence(cachedPage);
+  const missedPage = await fetchMessages(matchId, { ...request, afterSequence });
+  // If more than a page was missed, the rest loads on scroll, as older messages do.
+  return missedPage.nextCursor
+    ? missedPage
+    : { ...cachedPage, items: [...missedPage.items, ...cachedPage.items] };
+}
+
+function selectOldestFirst(history) {
+  return history.pages.flatMap((page) => page.items).reverse();
+}
+
+export function buildHistoryOptions(matchId) {
+  return {
+    queryKey: getQueryKey(matchId),
+    queryFn: ({ pageParam, signal }) => loadPage(matchId, pageParam, signal),
+    initialPageParam: null,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    select: selectOldestFirst,
+    staleTime: 0,
+  };
+}
+
+export async function prefetchHistory({ id, lastMessage }) {
+  if (lastMessage && !isMessageCached(lastMessage)) {
+    await queryClient.prefetchInfiniteQuery(buildHistoryOptions(id));
+  }
+}
+
+function appendIfConsecutive(message) {
+  queryClient.setQueryData(getQueryKey(message.matchId), (history) => {
+    if (!history || message.sequence !== getLastSequence(history.pages[0]) + 1) {
+      return undefined;
+    }
+    const [firstPage, ...olderPages] = history.pages;
+    const items = [message, ...firstPage.items];
+    return { ...history, pages: [{ ...firstPage, items }, ...olderPages] };
+  });
+}
+
+/** Adds a stored message to its history. A repeat changes nothing, and a gap causes a refetch. */
+export async function addToHistory(message) {
+  const queryKey = getQueryKey(message.matchId);
+  appendIfConsecutive(message);
+
+  // Wait for a fetch in progress: its result replaces the history, and can predate the message.
+  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
+  appendIfConsecutive(message);
+
+  if (!isMessageCached(message)) {
+    await queryClient.invalidateQueries({ queryKey });
+  }
+}
