@@ -37,7 +37,7 @@ test('sign-up with a registered address leads to sign-in', async ({
   openApp,
   t,
 }) => {
-  const { email, password } = await createMember();
+  const { email, password } = await createMember({ verification: 'none' });
   const page = await openApp();
 
   await fillSignUpForm(page, t, { ...SIGN_UP_VALUES, email });
@@ -51,7 +51,7 @@ test('sign-up with a registered address leads to sign-in', async ({
 
 test('a sign-in with a password survives a restart', async ({ createMember, openApp, t }) => {
   const page = await openApp();
-  await submitSignInForm(page, t, await createMember());
+  await submitSignInForm(page, t, await createMember({ verification: 'none' }));
   await page.getByRole('tab', { name: 'Discover' }).waitFor();
 
   await page.reload();
@@ -60,7 +60,7 @@ test('a sign-in with a password survives a restart', async ({ createMember, open
 });
 
 test('a member signs in with a mailed code', async ({ accounts, createMember, openApp, t }) => {
-  const { email } = await createMember();
+  const { email } = await createMember({ verification: 'none' });
   const page = await openApp();
 
   await page.getByRole('button', { name: 'Sign in' }).click();
@@ -78,7 +78,7 @@ test('a password reset signs in this device and signs out the other', async ({
   openApp,
   t,
 }) => {
-  const member = await createMember();
+  const member = await createMember({ verification: 'none' });
   const otherPage = await openApp(member);
   await otherPage.getByRole('tab', { name: 'Discover' }).waitFor();
   const page = await openApp();
@@ -99,7 +99,7 @@ test('the Offline bar disappears by itself when the server returns', async ({
   openApp,
   server,
 }) => {
-  const page = await openApp(await createMember());
+  const page = await openApp(await createMember({ verification: 'none' }));
   await page.getByRole('tab', { name: 'Discover' }).waitFor();
   await server.stop();
   await page.reload();

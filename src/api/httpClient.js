@@ -138,3 +138,8 @@ export const httpClient = {
       timeout: UPLOAD_TIMEOUT_MS,
     }),
 };
+
+/** Requests `/health`. The outcome is reported only through the connectivity store. */
+export function checkHealth() {
+  sendRequest({ url: '/health' }).catch(() => {});
+}

@@ -1,8 +1,9 @@
 import { io } from 'socket.io-client';
 
+import { useConnectivityStore } from '../store/connectivityStore';
 import { endSession, useSessionStore } from '../store/sessionStore';
 import { ApiError } from './ApiError';
-import { refreshTokens, REQUEST_TIMEOUT_MS } from './httpClient';
+import { checkHealth, refreshTokens, REQUEST_TIMEOUT_MS } from './httpClient';
 
 const REFUSAL_RETRY_DELAY_MS = 5_000;
 
@@ -86,6 +87,9 @@ export function openSocket(apiUrl) {
   socket.on('connect_error', (error) => {
     if (!socket.active) {
       handleRefusal(error.message);
+    } else if (useConnectivityStore.getState().isServerResponding) {
+      // Some networks block only WebSockets, so an HTTP request decides whether the app is offline.
+      checkHealth();
     }
   });
   socket.on('disconnect', (reason) => {

@@ -2,17 +2,12 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { httpClient } from '../api/httpClient';
+import { checkHealth } from '../api/httpClient';
 import { reconnectSocket } from '../api/socketClient';
 import { usePlatform } from '../platform';
 import { useConnectivityStore, useIsOffline } from '../store/connectivityStore';
 
 const HEALTH_CHECK_INTERVAL_MS = 5_000;
-
-function checkHealth() {
-  // The HTTP client records the outcome in the connectivity store.
-  httpClient.get('/health').catch(() => {});
-}
 
 /** Tracks the network and the app state, and resumes queries and the socket when either returns. */
 export function useConnectivity() {

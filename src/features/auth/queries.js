@@ -27,7 +27,7 @@ export function useRequestCode() {
 
 function useSessionMutation(requestTokens) {
   return useMutation({
-    mutationFn: (request) => requestTokens(request),
+    mutationFn: requestTokens,
     onSuccess: (tokens) => {
       startSession(tokens);
       clearAuthFlow();
@@ -48,14 +48,19 @@ export function useResetPassword() {
   return useSessionMutation(resetPassword);
 }
 
-/** Signs out on the device first, so that it also works offline, and then revokes the session. */
+/** Signs out on the device at once, and revokes the session as soon as the server is reachable. */
 export function useSignOut() {
+  const revocation = useMutation({
+    mutationFn: revokeSession,
+    retry: (_failureCount, error) => error.isConnectionError,
+    meta: { hasErrorToast: false },
+  });
+
   return useMutation({
     mutationFn: async () => {
       const { refreshToken } = useSessionStore.getState().tokens;
       await endSession('voluntary');
-      await revokeSession(refreshToken);
+      revocation.mutate(refreshToken);
     },
-    meta: { hasErrorToast: false },
   });
 }

@@ -10,6 +10,11 @@ function SignOutScreen() {
   return <Button label="Sign out" onPress={() => signOut.mutate()} />;
 }
 
+async function expectRevocation(refreshToken) {
+  const getBodies = () => fakeApi.getRequests('POST /auth/logout').map(({ body }) => body);
+  await waitFor(() => expect(getBodies()).toContainEqual({ refreshToken }));
+}
+
 test('a sign-out revokes the refresh token', async () => {
   fakeApi.on('POST /auth/logout', null);
   const { user, platform } = await renderScreen(SignOutScreen);
@@ -17,9 +22,7 @@ test('a sign-out revokes the refresh token', async () => {
 
   await pressButton(user, 'Sign out');
 
-  await waitFor(() =>
-    expect(fakeApi.getRequests('POST /auth/logout')).toMatchObject([{ body: { refreshToken } }]),
-  );
+  await expectRevocation(refreshToken);
 });
 
 test('an offline sign-out clears the keychain', async () => {
@@ -29,4 +32,17 @@ test('an offline sign-out clears the keychain', async () => {
   await pressButton(user, 'Sign out');
 
   await waitFor(() => expect(platform.tokenStorage.clearTokens).toHaveBeenCalled());
+});
+
+test('an offline sign-out is revoked when the network returns', async () => {
+  fakeApi.on('POST /auth/logout', null);
+  const { user, platform } = await renderScreen(SignOutScreen);
+  const { refreshToken } = await platform.tokenStorage.loadTokens();
+  await fakeNetwork.setOnline(false);
+  await pressButton(user, 'Sign out');
+  await waitFor(() => expect(platform.tokenStorage.clearTokens).toHaveBeenCalled());
+
+  await fakeNetwork.setOnline(true);
+
+  await expectRevocation(refreshToken);
 });

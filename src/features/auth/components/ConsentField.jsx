@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Checkbox } from '../../../components';
+import { Checkbox, FieldMessage } from '../../../components';
 import { ROUTES } from '../../../routes/names';
 import { spacing } from '../../../theme';
 import { TextLink } from './TextLink';
@@ -17,26 +17,25 @@ export function ConsentField({ control }) {
 
   return (
     <View>
-      <Checkbox
-        label={t('consent.label')}
-        isChecked={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
-      />
-      <View style={styles.links}>
-        {LEGAL_DOCUMENTS.map((document) => (
-          <TextLink
-            key={document}
-            label={t(`consent.${document}`)}
-            onPress={() => navigation.navigate(ROUTES.LEGAL_DOCUMENT, { document })}
-          />
-        ))}
+      <Checkbox label={t('consent.label')} isChecked={field.value} onChange={field.onChange} />
+      <View style={styles.details}>
+        <FieldMessage error={fieldState.error?.message} />
+        <View style={styles.links}>
+          {LEGAL_DOCUMENTS.map((document) => (
+            <TextLink
+              key={document}
+              label={t(`consent.${document}`)}
+              onPress={() => navigation.navigate(ROUTES.LEGAL_DOCUMENT, { document })}
+            />
+          ))}
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The padding aligns the links with the checkbox's label.
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, paddingLeft: 38 },
+  // The padding aligns the error and the links with the checkbox's label.
+  details: { paddingLeft: 38 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
 });

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,8 @@ import { EmailField, NewPasswordField } from '../components/CredentialFields';
 import { useRequestCode } from '../queries';
 import { signUpSchema } from '../validation';
 
+const TEXT_FIELDS = ['email', 'password'];
+const OTHER_FIELDS = ['birthDate', 'hasConsented'];
 const INITIAL_PICKER_AGE = 30;
 const MAXIMUM_PICKER_AGE = 100;
 
@@ -28,7 +31,17 @@ export function SignUpScreen({ navigation, route }) {
     },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'birthDate' });
+  const { submitCount } = form.formState;
+  const scrollRef = useRef(null);
   const today = getToday();
+
+  // An invalid text field receives the focus. The other fields can be invalid below the fold.
+  useEffect(() => {
+    const isInvalid = (name) => form.getFieldState(name).invalid;
+    if (!TEXT_FIELDS.some(isInvalid) && OTHER_FIELDS.some(isInvalid)) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [form, submitCount]);
 
   const submitForm = useFormSubmit(form, async ({ email, password, birthDate }) => {
     await requestCode.mutateAsync({ email, password, birthDate });
@@ -37,6 +50,7 @@ export function SignUpScreen({ navigation, route }) {
 
   return (
     <FormScreen
+      scrollRef={scrollRef}
       header={<Header onBack={navigation.goBack} />}
       footer={
         <Button
