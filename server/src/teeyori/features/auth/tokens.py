@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -61,4 +62,9 @@ def decode_token(
 
 def get_signing_key(settings: Settings, token_type: TokenType) -> jwt.Key:
     """Return a separate key for each `token_type`, so that neither verifies as the other."""
-    return jwt.Key.load(settings.derive_key(f"{token_type}-token").hex(), "HS256")
+    return load_signing_key(settings.derive_key(f"{token_type}-token"))
+
+
+@cache
+def load_signing_key(key_material: bytes) -> jwt.Key:
+    return jwt.Key.load(key_material.hex(), "HS256")
