@@ -137,9 +137,9 @@ def set_round_state(
     day = get_japan_day(golf_round.starts_at)
     for user_id in (golf_round.proposer_id, golf_round.invitee_id):
         if state == RoundState.ACCEPTED:
-            calendars.clear_day(session, user_id, day)
+            calendars.clear_day(session, user_id, day, today=get_japan_day(now))
         elif state == RoundState.CANCELED:
-            calendars.restore_day(session, user_id, day)
+            calendars.restore_day(session, user_id, day, today=get_japan_day(now))
     queue_round_events(session, golf_round, actor_id, now)
 
 
