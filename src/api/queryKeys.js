@@ -17,3 +17,10 @@ export const queryKeys = {
   subscription: ['subscription'],
   verification: ['verification'],
 };
+
+/** The keys of mutations that other components observe. A decision is a like or a skip. */
+export const mutationKeys = {
+  decisions: ['decisions'],
+  like: ['decisions', 'like'],
+  skip: ['decisions', 'skip'],
+};

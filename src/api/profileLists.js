@@ -1,0 +1,38 @@
+/** Reads and edits the cached lists of public profiles: candidates and likes. */
+import { buildPagesUpdater } from './pagedQuery';
+import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
+
+const LIST_KEYS = [queryKeys.candidates, queryKeys.likes];
+
+function findProfileInList(list, userId) {
+  return list?.pages?.flatMap((page) => page.items).find((profile) => profile.userId === userId);
+}
+
+export function findListedProfile(userId) {
+  return LIST_KEYS.flatMap((queryKey) => queryClient.getQueriesData({ queryKey }))
+    .map(([, list]) => findProfileInList(list, userId))
+    .find(Boolean);
+}
+
+/** Returns the query key of each cached list of candidates that contains `userId`. */
+export function findDeckKeys(userId) {
+  return queryClient
+    .getQueriesData({ queryKey: queryKeys.candidates })
+    .filter(([, list]) => findProfileInList(list, userId))
+    .map(([queryKey]) => queryKey);
+}
+
+/**
+ * Applies a change that the server has confirmed to the queries under `queryKey`. It first awaits
+ * their fetches in progress, whose results can predate the change.
+ */
+export async function applyConfirmedChange(queryKey, updater) {
+  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
+  queryClient.setQueriesData({ queryKey }, updater);
+}
+
+export async function removeListedProfile(userId) {
+  const updater = buildPagesUpdater((items) => items.filter((item) => item.userId !== userId));
+  await Promise.all(LIST_KEYS.map((queryKey) => applyConfirmedChange(queryKey, updater)));
+}
