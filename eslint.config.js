@@ -15,6 +15,7 @@ const NATIVE_ONLY_LIBRARIES = [
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   '@sentry/react-native',
+  'react-native-file-access',
   'react-native-haptic-feedback',
   'react-native-image-picker',
   'react-native-keychain',

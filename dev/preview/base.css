@@ -68,6 +68,11 @@ body {
   outline: none;
 }
 
+/* A multiline input grows with its text, as on a phone. */
+.device textarea {
+  field-sizing: content;
+}
+
 /* A desktop browser resolves env(safe-area-inset-*) to 0. These are the insets of screenSizes.js. */
 .framed > [style*='safe-area-inset'] {
   padding: 47px 0 34px !important;

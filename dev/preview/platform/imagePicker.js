@@ -28,4 +28,5 @@ export const imagePicker = {
   takePhoto: () => pickImages(useDeviceSettings.getState().hasCameraPermission, 1),
   pickFromLibrary: ({ selectionLimit }) =>
     pickImages(useDeviceSettings.getState().hasLibraryPermission, selectionLimit),
+  deleteImage: async ({ uri }) => URL.revokeObjectURL(uri),
 };
