@@ -10,6 +10,7 @@ from dev.seed.likes import seed_likes
 from dev.seed.matches import seed_matches
 from dev.seed.media import convert_sample_images
 from dev.seed.profiles import seed_profiles
+from dev.seed.reports import seed_reports
 from dev.seed.rounds import seed_rounds
 from dev.seed.verification import seed_verification
 from teeyori.core.context import Context
@@ -24,6 +25,7 @@ SEED_FUNCTIONS = (
     seed_matches,
     seed_posts,
     seed_rounds,
+    seed_reports,
 )
 
 

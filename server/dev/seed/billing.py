@@ -3,7 +3,12 @@ from dev.seed.records import UserIds
 from teeyori.core.context import Context
 from teeyori.models.subscriptions import Plan
 
-PLANS_BY_NAME = {"Kenta": Plan.MONTH6, "Daichi": Plan.MONTH1, "Naoki": Plan.MONTH12}
+PLANS_BY_NAME = {
+    "Kenta": Plan.MONTH6,
+    "Daichi": Plan.MONTH1,
+    "Naoki": Plan.MONTH12,
+    "Satoshi": Plan.MONTH1,
+}
 
 
 def seed_subscriptions(context: Context, user_ids: UserIds) -> None:

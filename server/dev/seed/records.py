@@ -17,3 +17,4 @@ def load_records(table_name: str) -> list[dict[str, Any]]:
 MEMBERS = load_records("members")
 MATCHES = load_records("matches")
 POSTS = load_records("posts")
+REPORTS = load_records("reports")

@@ -13,7 +13,7 @@ from teeyori.features.matches.service import close_all_matches
 from teeyori.features.media.service import release_uploads
 from teeyori.features.rounds.service import cancel_upcoming_rounds
 from teeyori.features.safety.evidence import start_evidence_retention
-from teeyori.models.availability import Availability, AvailabilityMask
+from teeyori.models.availability import Availability
 from teeyori.models.likes import Like, Skip
 from teeyori.models.media import ID_IMAGE_TYPES, Upload
 from teeyori.models.notifications import NotificationOptOut
@@ -30,7 +30,6 @@ from teeyori.models.verification import VerificationRequest
 PURGED_USER_COLUMNS = (
     AppliedBillingEvent.user_id,
     Availability.user_id,
-    AvailabilityMask.user_id,
     Block.blocker_id,
     ClearedAvailability.user_id,
     Like.from_id,
