@@ -44,6 +44,15 @@ export const queryClient = new QueryClient({
   },
 });
 
+/**
+ * Invalidates the queries under `queryKey`, or all. Unlike `invalidateQueries`, it also restarts a
+ * first fetch in progress, whose response can predate the change.
+ */
+export async function reloadQueries(queryKey) {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 export async function clearQueryCache() {
   queryClient.clear();
   await persistOptions.persister.removeClient();

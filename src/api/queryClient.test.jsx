@@ -63,6 +63,16 @@ test('refetches the screen when the socket reconnects', async () => {
   expect(await screen.findByText('Eagle')).toBeOnTheScreen();
 });
 
+test('restarts a first fetch that began before the socket connected', async () => {
+  fakeApi.on('GET /posts', () => new Promise(() => {}));
+  await renderScreen(CaptionsScreen);
+  setCaption('Eagle');
+
+  await fakeSocket.disconnect();
+
+  expect(await screen.findByText('Eagle')).toBeOnTheScreen();
+});
+
 test('the toast of a query timeout retries the query', async () => {
   fakeApi.on('GET /posts', () => Promise.reject(buildTimeoutError()));
   const { user } = await renderScreen(CaptionsScreen);

@@ -1,8 +1,8 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { usePlatform } from '../platform';
 import { useConnectivityStore } from '../store/connectivityStore';
+import { reloadQueries } from './queryClient';
 import { openSocket } from './socketClient';
 import { useSocketEvent } from './useSocketEvent';
 
@@ -10,12 +10,11 @@ import { useSocketEvent } from './useSocketEvent';
 export function useSocketConnection() {
   const { apiUrl } = usePlatform().config;
   const hasNetwork = useConnectivityStore((state) => state.hasNetwork);
-  const queryClient = useQueryClient();
 
   useEffect(() => (hasNetwork ? openSocket(apiUrl) : undefined), [apiUrl, hasNetwork]);
 
   // The server does not replay the events that it emitted before this connection.
-  useSocketEvent('connect', () => queryClient.invalidateQueries());
+  useSocketEvent('connect', () => reloadQueries());
   // Verification and subscription changes alter what almost every route returns.
-  useSocketEvent('account:updated', () => queryClient.invalidateQueries());
+  useSocketEvent('account:updated', () => reloadQueries());
 }

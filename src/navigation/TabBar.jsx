@@ -34,14 +34,12 @@ function TabButton({ title, icon, badgeCount, isSelected, onPress }) {
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
-        <Icon name={isSelected ? icon : `${icon}-outline`} size={ICON_SIZE} color={color} />
-        {hasBadge && (
-          <View style={styles.badge}>
-            <CountBadge count={badgeCount} />
-          </View>
-        )}
-      </View>
+      <Icon name={isSelected ? icon : `${icon}-outline`} size={ICON_SIZE} color={color} />
+      {hasBadge && (
+        <View style={styles.badge}>
+          <CountBadge count={badgeCount} />
+        </View>
+      )}
       <Text
         variant="caption"
         weight="semibold"
@@ -99,8 +97,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   badge: {
     position: 'absolute',
-    top: -7,
-    left: ICON_SIZE / 2 + 2,
+    top: 0,
+    left: '52%',
     padding: 2,
     borderRadius: radii.pill,
     backgroundColor: colors.background,

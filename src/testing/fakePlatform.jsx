@@ -43,6 +43,7 @@ export function buildPlatform(overrides) {
     imagePicker: {
       takePhoto: buildAsyncMock(canceledPick),
       pickFromLibrary: buildAsyncMock(canceledPick),
+      deleteImage: buildAsyncMock(),
     },
     openSystemSettings: buildAsyncMock(),
     DateTimePicker,

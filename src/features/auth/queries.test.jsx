@@ -1,9 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { Button } from '../../components';
-import { fakeApi, fakeNetwork, renderScreen } from '../../testing';
+import { fakeApi, fakeNetwork, pressButton, renderScreen } from '../../testing';
 import { useSignOut } from './queries';
-import { pressButton } from './testing';
 
 function SignOutScreen() {
   const signOut = useSignOut();

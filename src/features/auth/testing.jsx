@@ -1,10 +1,10 @@
-import { fireEventAsync, render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { Text } from '../../components';
 import { SignedOutNavigator } from '../../navigation/SignedOutNavigator';
 import { AppProviders } from '../../shell/AppProviders';
 import { useSessionStore } from '../../store/sessionStore';
-import { buildPlatform, fakeApi } from '../../testing';
+import { buildPlatform, fakeApi, pressButton } from '../../testing';
 
 function SignedOutApp() {
   const isSignedIn = useSessionStore((state) => state.status === 'signed_in');
@@ -23,12 +23,4 @@ export async function openFromWelcome(buttonName) {
   );
   await pressButton(user, buttonName);
   return { user, platform };
-}
-
-export async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-export async function enterText(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { Image, useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 
 import { images } from '../../../assets/images';
@@ -13,6 +13,7 @@ const SLIDES = [
   { name: 'safety', image: images.welcomeTerrace },
 ];
 
+const NARROW_SCREEN_WIDTH = 370;
 const CARD_ASPECT_RATIO = 0.72;
 const MAX_CARD_WIDTH_RATIO = 0.7;
 const ADJACENT_CARD_SCALE = 0.85;
@@ -59,6 +60,7 @@ function SlideCards({ ref, width, height, onSnapToItem }) {
 export function LandingCarousel() {
   const { t } = useTranslation('auth');
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const carouselRef = useRef(null);
   const [layout, setLayout] = useState(null);
   const [activeIndex, setActiveIndex] = useState(0);
@@ -82,10 +84,15 @@ export function LandingCarousel() {
             aria-hidden={index !== activeIndex}
             style={[styles.caption, index !== activeIndex && styles.hiddenCaption]}
           >
-            <Text role="heading" variant="title" color="accent" align="center">
+            <Text
+              role="heading"
+              variant={isNarrow ? 'subtitle' : 'title'}
+              color="accent"
+              align="center"
+            >
               {t(`landing.slides.${name}.title`)}
             </Text>
-            <Text color="textMuted" align="center">
+            <Text variant={isNarrow ? 'small' : 'body'} color="textMuted" align="center">
               {t(`landing.slides.${name}.description`)}
             </Text>
           </View>

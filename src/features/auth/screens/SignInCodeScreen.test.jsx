@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildTokens, fakeApi, fakeNetwork } from '../../../testing';
-import { enterText, openFromWelcome, pressButton } from '../testing';
+import { buildTokens, enterText, fakeApi, fakeNetwork, pressButton } from '../../../testing';
+import { openFromWelcome } from '../testing';
 
 async function openCodeScreen() {
   fakeApi.on('POST /auth/login', buildTokens());

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildTokens, fakeApi } from '../../../testing';
-import { enterText, openFromWelcome, pressButton } from '../testing';
+import { buildTokens, enterText, fakeApi, pressButton } from '../../../testing';
+import { openFromWelcome } from '../testing';
 
 async function signInWithPassword() {
   const { user, platform } = await openFromWelcome('Sign in');

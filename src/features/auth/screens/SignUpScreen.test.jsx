@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ROUTES } from '../../../routes/names';
-import { buildTokens, fakeApi, getCurrentRoute } from '../../../testing';
+import { buildTokens, enterText, fakeApi, getCurrentRoute, pressButton } from '../../../testing';
 import { addToDay, getToday } from '../../../utils/days';
-import { enterText, openFromWelcome, pressButton } from '../testing';
+import { openFromWelcome } from '../testing';
 
 async function fillSignUpForm({ email = 'misaki@example.com', birthDate = '1990-04-01' } = {}) {
   const { user, platform } = await openFromWelcome('Create an account');
