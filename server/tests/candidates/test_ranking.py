@@ -6,6 +6,7 @@ from teeyori.models.profiles import SkillLevel
 from tests.support.availability import mark_day, unmark_day
 from tests.support.candidates import get_candidate_ids
 from tests.support.fakes import NOW, TODAY
+from tests.support.media import save_profile
 
 SATURDAY = TODAY + timedelta(days=3)
 OSAKA = "27"
@@ -39,6 +40,16 @@ def test_an_unmarked_day_no_longer_counts(client, create_member, viewer):
     unmark_day(client, distant_member, SATURDAY)
 
     assert get_candidate_ids(client, viewer) == [neighbor.id, distant_member.id]
+
+
+def test_a_marked_day_still_counts_after_a_profile_edit(client, create_member, viewer):
+    member = create_member()
+    mark_day(client, member, SATURDAY)
+    mark_day(client, viewer, SATURDAY)
+
+    save_profile(client, member)
+
+    assert get_candidate_ids(client, viewer, day=str(SATURDAY)) == [member.id]
 
 
 def test_the_same_prefecture_outranks_the_same_level(client, create_member, viewer):

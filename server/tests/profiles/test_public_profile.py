@@ -72,8 +72,8 @@ def test_profile_shows_the_shared_slot(database, create_member, viewer, fetch_pr
     member = create_member()
 
     with database.begin_write() as session:
-        set_availability(session, viewer.id, TODAY, Slot.AM)
-        set_availability(session, member.id, TODAY, Slot.FULL)
+        set_availability(session, viewer.id, TODAY, Slot.AM, today=TODAY)
+        set_availability(session, member.id, TODAY, Slot.FULL, today=TODAY)
 
     assert fetch_profile(member)["overlappingDays"] == [{"day": TODAY.isoformat(), "slot": "am"}]
 

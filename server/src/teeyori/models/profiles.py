@@ -3,7 +3,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Dialect, ForeignKeyConstraint, Index, Integer, String, TypeDecorator
+from sqlalchemy import BigInteger, Dialect, ForeignKeyConstraint, Index, Integer, String, TypeDecorator
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from teeyori.models.base import Base
@@ -82,15 +82,18 @@ class Profile(Base):
             "ix_profiles_ranking",
             "prefecture",
             "skill_level",
-            "user_id",
             "gender",
+            "marked_day_count",
+            "am_mask",
+            "pm_mask",
             "birth_date",
             "average_score",
-            "verification",
             "purposes",
+            "verification",
             "account_status",
             "visibility",
             "last_active_at",
+            "user_id",
         ),
     )
 
@@ -111,6 +114,11 @@ class Profile(Base):
     search_key: Mapped[str] = mapped_column(CODE_POINT_ORDERED_STRING)
     bio: Mapped[str]
     photo_keys: Mapped[list[str]]
+    # The calendar in the form that ranking reads. See `features/availability/masks.py`.
+    am_mask: Mapped[int] = mapped_column(BigInteger, default=0)
+    pm_mask: Mapped[int] = mapped_column(BigInteger, default=0)
+    marked_day_count: Mapped[int] = mapped_column(default=0)
+    masks_built_on: Mapped[date | None] = mapped_column(index=True)
 
     @validates("nickname")
     def update_search_key(self, _attribute_name: str, nickname: str) -> str:

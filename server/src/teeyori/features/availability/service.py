@@ -1,17 +1,18 @@
-"""Reads and edits calendars. Every edit also updates the member's `AvailabilityMask` rows."""
+"""Reads and edits calendars. Every edit also rebuilds the masks on the member's profile."""
 
 from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from teeyori.core.database import lock_users
-from teeyori.features.availability.masks import build_slot_masks, list_periods
+from teeyori.features.availability.masks import build_mask_columns
 from teeyori.features.availability.rules import get_last_overlap_day, intersect_slots
 from teeyori.features.availability.schemas import AvailableDay
-from teeyori.models.availability import Availability, AvailabilityMask, Slot
+from teeyori.models.availability import Availability, Slot
+from teeyori.models.profiles import Profile
 
 
 def load_slots_by_day(
@@ -43,31 +44,26 @@ def load_overlapping_days(
     return overlapping_days
 
 
-def set_availability(session: Session, user_id: UUID, day: date, slot: Slot) -> None:
+def set_availability(session: Session, user_id: UUID, day: date, slot: Slot, today: date) -> None:
     lock_users(session, user_id)
     session.merge(Availability(user_id=user_id, day=day, slot=slot))
-    update_masks(session, user_id, day)
+    refresh_calendar(session, user_id, today)
 
 
-def clear_availability(session: Session, user_id: UUID, day: date) -> Slot | None:
+def clear_availability(session: Session, user_id: UUID, day: date, today: date) -> Slot | None:
     """Unmark `day`, and return the slot that it had."""
     lock_users(session, user_id)
     cleared_slot = session.scalar(
         delete(Availability).filter_by(user_id=user_id, day=day).returning(Availability.slot)
     )
-    update_masks(session, user_id, day)
+    refresh_calendar(session, user_id, today)
     return cleared_slot
 
 
-def update_masks(session: Session, user_id: UUID, day: date) -> None:
-    """Rebuild the masks of `user_id` that contain `day`. A period without a day has no row."""
-    slots_by_day = load_slots_by_day(session, user_id)
-    for period in list_periods(day):
-        session.execute(delete(AvailabilityMask).filter_by(period=period, user_id=user_id))
-        am_mask, pm_mask = build_slot_masks(slots_by_day, period)
-        if am_mask or pm_mask:
-            session.execute(
-                insert(AvailabilityMask).values(
-                    period=period, user_id=user_id, am_mask=am_mask, pm_mask=pm_mask
-                )
-            )
+def refresh_calendar(session: Session, user_id: UUID, today: date) -> None:
+    """Delete the past days of `user_id` and rebuild the masks. Call `lock_users` first."""
+    session.execute(
+        delete(Availability).where(Availability.user_id == user_id, Availability.day < today)
+    )
+    mask_columns = build_mask_columns(load_slots_by_day(session, user_id, today), today)
+    session.execute(update(Profile).filter_by(user_id=user_id).values(mask_columns))

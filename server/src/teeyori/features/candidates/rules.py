@@ -13,10 +13,6 @@ SKILL_INDEXES = {SkillLevel.BEGINNER: 0, SkillLevel.INTERMEDIATE: 1, SkillLevel.
 HIDING_REPORTER_COUNT = 3
 
 
-def get_skill_distance(first_level: SkillLevel, second_level: SkillLevel) -> int:
-    return abs(SKILL_INDEXES[first_level] - SKILL_INDEXES[second_level])
-
-
 def get_latest_birth_date(age: int, today: date) -> date:
     """Return the latest birth date of a member who is at least `age` years old `today`."""
     year = today.year - age

@@ -20,7 +20,7 @@ class MemberNotFoundError(NotFoundError):
         super().__init__("member_not_found", f"userId {user_id} is not a visible member")
 
 
-def build_visibility_filter(viewer_id: UUID) -> ColumnElement[bool]:
+def build_visibility_filter(viewer_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
     """Return the condition on `Profile` that holds for the members whom `viewer_id` may see.
 
     Every subquery depends only on the viewer, so a scan evaluates each of them at most once.

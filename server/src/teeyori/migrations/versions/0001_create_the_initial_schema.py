@@ -323,6 +323,10 @@ def upgrade() -> None:
         ),
         sa.Column("bio", sa.String(), nullable=False),
         sa.Column("photo_keys", sa.JSON(), nullable=False),
+        sa.Column("am_mask", sa.BigInteger(), nullable=False),
+        sa.Column("pm_mask", sa.BigInteger(), nullable=False),
+        sa.Column("marked_day_count", sa.Integer(), nullable=False),
+        sa.Column("masks_built_on", sa.Date(), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id", "account_status"],
             ["users.id", "users.status"],
@@ -333,19 +337,25 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("profiles", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_profiles_masks_built_on"), ["masks_built_on"], unique=False
+        )
+        batch_op.create_index(
             "ix_profiles_ranking",
             [
                 "prefecture",
                 "skill_level",
-                "user_id",
                 "gender",
+                "marked_day_count",
+                "am_mask",
+                "pm_mask",
                 "birth_date",
                 "average_score",
-                "verification",
                 "purposes",
+                "verification",
                 "account_status",
                 "visibility",
                 "last_active_at",
+                "user_id",
             ],
             unique=False,
         )
