@@ -8,6 +8,9 @@ const DAY_FORMAT = 'YYYY-MM-DD';
 // Japan has no daylight saving time, and the dayjs timezone plugin is unreliable on Hermes.
 const JAPAN_OFFSET_HOURS = 9;
 
+/** How far ahead a member can mark a day or propose a round. */
+export const PLANNING_MONTH_COUNT = 6;
+
 /** Return a UTC-mode dayjs value whose fields are the clock time in Japan at `instant`. */
 export function getJapanClockTime(instant) {
   return dayjs.utc(instant).add(JAPAN_OFFSET_HOURS, 'hour');
@@ -29,6 +32,10 @@ export function getToday() {
 /** Add `amount` of `unit` ('day', 'month' or 'year') to `day`. `amount` may be negative. */
 export function addToDay(day, amount, unit) {
   return parseDay(day).add(amount, unit).format(DAY_FORMAT);
+}
+
+export function getLastPlannableDay() {
+  return addToDay(getToday(), PLANNING_MONTH_COUNT, 'month');
 }
 
 export function countDaysBetween(startDay, endDay) {

@@ -1,0 +1,101 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { reloadAvailabilityQueries } from '../../api/availabilityCache';
+import { queryClient, reloadQueries } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
+import {
+  acceptRound,
+  cancelRound,
+  declineRound,
+  fetchRound,
+  fetchUpcomingRounds,
+  proposeRound,
+} from '../../api/rounds';
+import { showToast } from '../../components';
+import { i18n } from '../../i18n';
+
+const UPCOMING_ROUNDS_KEY = [...queryKeys.rounds, 'upcoming'];
+
+function getRoundKey(roundId) {
+  return [...queryKeys.rounds, 'detail', roundId];
+}
+
+/** The calendar marks every round, so it needs all pages at once. */
+async function fetchAllUpcomingRounds({ signal }) {
+  const rounds = [];
+  let cursor = null;
+  do {
+    const page = await fetchUpcomingRounds({ cursor, signal });
+    rounds.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return rounds;
+}
+
+export function useUpcomingRounds() {
+  return useQuery({ queryKey: UPCOMING_ROUNDS_KEY, queryFn: fetchAllUpcomingRounds });
+}
+
+export function useRound(roundId) {
+  return useQuery({
+    queryKey: getRoundKey(roundId),
+    queryFn: ({ signal }) => fetchRound(roundId, { signal }),
+  });
+}
+
+/** Reloads what a change of `round` affects: simultaneous changes can arrive in either order. */
+export function reloadRoundQueries(round) {
+  reloadQueries(getRoundKey(round.id));
+  if (round.state === 'accepted' || round.state === 'canceled') {
+    reloadQueries(UPCOMING_ROUNDS_KEY);
+    reloadAvailabilityQueries();
+  }
+}
+
+function storeRound(round) {
+  queryClient.setQueryData(getRoundKey(round.id), round);
+  if (round.state === 'canceled') {
+    queryClient.setQueryData(UPCOMING_ROUNDS_KEY, (rounds) =>
+      rounds?.filter(({ id }) => id !== round.id),
+    );
+  }
+}
+
+function useRoundMutation(options) {
+  return useMutation({
+    onSuccess: (round) => {
+      storeRound(round);
+      reloadRoundQueries(round);
+      showToast(i18n.t(`rounds:results.${round.state}`));
+    },
+    onError: (error) => {
+      // A conflict means that the cached rounds are out of date.
+      if (error.status === 409) {
+        reloadQueries(queryKeys.rounds);
+      }
+    },
+    ...options,
+  });
+}
+
+export function useProposeRound(matchId) {
+  return useRoundMutation({
+    mutationFn: (proposal) => proposeRound(matchId, proposal),
+    meta: { hasErrorToast: false },
+  });
+}
+
+export function useAcceptRound(roundId) {
+  return useRoundMutation({
+    mutationFn: (acceptance) => acceptRound(roundId, acceptance),
+    meta: { hasErrorToast: false },
+  });
+}
+
+export function useDeclineRound(roundId) {
+  return useRoundMutation({ mutationFn: () => declineRound(roundId) });
+}
+
+export function useCancelRound(roundId) {
+  return useRoundMutation({ mutationFn: () => cancelRound(roundId) });
+}
