@@ -19,5 +19,9 @@ configure({ asyncUtilTimeout: 10_000 });
 // component outside act(), and the warning would fail a test that has already passed.
 afterEach(cleanupAsync);
 
-// A call of console.error or console.warn fails the test.
-failOnConsole();
+// FlashList finishes its layout in an animation frame, which can fall between a test's steps.
+const FLASH_LIST_ACT_WARNING =
+  /^An update to (ForwardRef\(FlashList\)|ViewHolderCollection|ScrollAnchor) inside a test/;
+
+// Any other call of console.error or console.warn fails the test.
+failOnConsole({ silenceMessage: (message) => FLASH_LIST_ACT_WARNING.test(message) });
