@@ -33,6 +33,12 @@ function assertNoDevelopmentModules(bundlePath) {
 }
 
 function compileBundle(bundlePath) {
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.warn(
+      `${bundlePath} is not compiled: Hermes has no compiler for linux-${process.arch}.`,
+    );
+    return;
+  }
   const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(HERMESC, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath], {
     stdio: 'inherit',
