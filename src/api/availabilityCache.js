@@ -3,13 +3,12 @@ import { queryKeys } from './queryKeys';
 
 const DEPENDENT_QUERY_KEYS = [
   queryKeys.availability,
-  queryKeys.candidates,
   queryKeys.likes,
   queryKeys.matches,
   queryKeys.profiles,
 ];
 
-/** Reloads the member's marked days, and every query whose profiles have `overlappingDays`. */
+/** Reloads the member's marked days, and the `overlappingDays` of likes, matches and profiles. */
 export function reloadAvailabilityQueries() {
   DEPENDENT_QUERY_KEYS.forEach((queryKey) => reloadQueries(queryKey));
 }

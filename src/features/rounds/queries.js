@@ -13,6 +13,7 @@ import {
 } from '../../api/rounds';
 import { showToast } from '../../components';
 import { i18n } from '../../i18n';
+import { getToday } from '../../utils/days';
 
 const UPCOMING_ROUNDS_KEY = [...queryKeys.rounds, 'upcoming'];
 
@@ -32,8 +33,17 @@ async function fetchAllUpcomingRounds({ signal }) {
   return rounds;
 }
 
+/** A list from the offline cache can be several days old. */
+function selectRoundsFromToday(rounds) {
+  return rounds.filter(({ day }) => day >= getToday());
+}
+
 export function useUpcomingRounds() {
-  return useQuery({ queryKey: UPCOMING_ROUNDS_KEY, queryFn: fetchAllUpcomingRounds });
+  return useQuery({
+    queryKey: UPCOMING_ROUNDS_KEY,
+    queryFn: fetchAllUpcomingRounds,
+    select: selectRoundsFromToday,
+  });
 }
 
 export function useRound(roundId) {
@@ -48,6 +58,7 @@ export function reloadRoundQueries(round) {
   reloadQueries(getRoundKey(round.id));
   if (round.state === 'accepted' || round.state === 'canceled') {
     reloadQueries(UPCOMING_ROUNDS_KEY);
+    reloadQueries(queryKeys.candidates);
     reloadAvailabilityQueries();
   }
 }
