@@ -135,18 +135,6 @@ def upgrade() -> None:
         sqlite_with_rowid=False,
     )
     op.create_table(
-        "availability_masks",
-        sa.Column("period", sa.Integer(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("am_mask", sa.BigInteger(), nullable=False),
-        sa.Column("pm_mask", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_availability_masks_user_id")
-        ),
-        sa.PrimaryKeyConstraint("period", "user_id", name=op.f("pk_availability_masks")),
-        sqlite_with_rowid=False,
-    )
-    op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
