@@ -52,12 +52,13 @@
  */
 
 /**
- * Both methods reject on any other failure, such as an unreadable file. Do not call them while a
+ * Both pickers reject on any other failure, such as an unreadable file. Do not call them while a
  * native modal is closing: iOS would dismiss the picker with it.
  *
  * @typedef {object} ImagePicker
  * @property {(options: {cameraType: 'front' | 'back'}) => Promise<ImagePickerResult>} takePhoto
  * @property {(options: {selectionLimit: number}) => Promise<ImagePickerResult>} pickFromLibrary
+ * @property {(image: PickedImage) => Promise<void>} deleteImage Deletes the app's temporary copy.
  */
 
 /**

@@ -1,6 +1,4 @@
-import { screen } from '@testing-library/react-native';
-
-import { buildId, buildPhoto, fakeApi } from '../../testing';
+import { buildId, buildPhoto, fakeApi, pressButton } from '../../testing';
 
 export function buildPickedImage() {
   const uri = `file:///cache/${buildId()}.jpg`;
@@ -25,7 +23,7 @@ export async function pickLibraryImages(
 ) {
   const images = Array.from({ length: imageCount }, buildPickedImage);
   platform.imagePicker.pickFromLibrary.mockResolvedValueOnce({ status: 'picked', images });
-  await user.press(await screen.findByRole('button', { name: buttonName }));
-  await user.press(await screen.findByRole('button', { name: 'Choose from library' }));
+  await pressButton(user, buttonName);
+  await pressButton(user, 'Choose from library');
   return images;
 }

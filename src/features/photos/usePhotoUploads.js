@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { uploadImage } from '../../api/media';
+import { usePlatform } from '../../platform';
 import { generateUuid } from '../../utils/uuid';
 
 /**
@@ -19,13 +20,15 @@ function buildUploadedPhoto({ key, thumbnailUrl }) {
 }
 
 /**
- * Holds the ordered photos of a form, and uploads each as soon as it is added.
+ * Holds the ordered photos of a form, and uploads each as soon as it is added. Removing a photo, or
+ * unmounting, aborts its upload and deletes its temporary file.
  *
  * @param {object} options
  * @param {'profile' | 'post' | 'document' | 'selfie'} options.uploadType
  * @param {{key: string, thumbnailUrl: string}[]} [options.initialPhotos] Already on the server.
  */
 export function usePhotoUploads({ uploadType, initialPhotos = [] }) {
+  const { imagePicker } = usePlatform();
   const [photos, setPhotos] = useState(() => initialPhotos.map(buildUploadedPhoto));
   const [cleanupsById] = useState(() => new Map());
 
@@ -41,6 +44,7 @@ export function usePhotoUploads({ uploadType, initialPhotos = [] }) {
     const abortController = new AbortController();
     cleanupsById.set(id, () => {
       abortController.abort();
+      imagePicker.deleteImage(image);
     });
     try {
       const { key, thumbnailUrl } = await uploadImage(image, uploadType, {

@@ -2,6 +2,8 @@ import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
+import { deletePickedFile, movePickedFile } from './pickedFiles';
+
 const IMAGE_OPTIONS = { mediaType: 'photo', maxWidth: 2048, maxHeight: 2048, quality: 0.8 };
 
 const STATUS_BY_ERROR_CODE = {
@@ -21,10 +23,12 @@ export const imagePicker = {
 
   async pickFromLibrary({ selectionLimit }) {
     const response = await launchImageLibrary({ ...IMAGE_OPTIONS, selectionLimit });
-    const { status, images } = parseResponse(response);
+    const { status, images } = await parseResponse(response);
     // Android without the system photo picker opens a file browser, which ignores the limit.
     return { status, images: images.slice(0, selectionLimit) };
   },
+
+  deleteImage: ({ uri }) => deletePickedFile(uri),
 };
 
 /**
@@ -35,7 +39,7 @@ async function requestCameraPermission() {
   return Platform.OS !== 'ios' || (await request(PERMISSIONS.IOS.CAMERA)) === RESULTS.GRANTED;
 }
 
-function parseResponse({ assets, didCancel, errorCode, errorMessage }) {
+async function parseResponse({ assets, didCancel, errorCode, errorMessage }) {
   if (didCancel) {
     return { status: 'canceled', images: [] };
   }
@@ -45,13 +49,14 @@ function parseResponse({ assets, didCancel, errorCode, errorMessage }) {
   if (errorCode) {
     throw new Error(`Image picker failed: errorCode=${errorCode}, errorMessage=${errorMessage}`);
   }
-  return { status: 'picked', images: assets.map(createPickedImage) };
+  return { status: 'picked', images: await Promise.all(assets.map(createPickedImage)) };
 }
 
-function createPickedImage({ uri, type, fileSize }) {
+async function createPickedImage({ uri: temporaryUri, type, fileSize }) {
   // iOS returns an asset without a file when it cannot download the photo from iCloud.
   if (!fileSize) {
-    throw new Error(`Image picker returned an empty file: uri=${uri}`);
+    throw new Error(`Image picker returned an empty file: uri=${temporaryUri}`);
   }
+  const uri = await movePickedFile(temporaryUri);
   return { uri, file: { uri, type, name: 'photo' } };
 }

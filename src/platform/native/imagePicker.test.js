@@ -14,10 +14,20 @@ test('returns a preview URI and a multipart file for a picked image', async () =
 
   const result = await imagePicker.pickFromLibrary({ selectionLimit: 1 });
 
+  const uri = 'file:///cache/picked-1.jpg';
   expect(result).toEqual({
     status: 'picked',
-    images: [{ uri: ASSET.uri, file: { uri: ASSET.uri, type: 'image/jpg', name: 'photo' } }],
+    images: [{ uri, file: { uri, type: 'image/jpg', name: 'photo' } }],
   });
+});
+
+test('deletes the file of a picked image', async () => {
+  setResponse(launchImageLibrary, { assets: [ASSET] });
+  const { images } = await imagePicker.pickFromLibrary({ selectionLimit: 1 });
+
+  await imagePicker.deleteImage(images[0]);
+
+  expect(nativeModules.FileAccess.unlink).toHaveBeenCalledWith(images[0].uri);
 });
 
 test('asks the library for downsized photos up to the selection limit', async () => {

@@ -8,6 +8,7 @@ import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
 import { createLocalNotifications } from './localNotifications';
 import { createNetworkStatus } from './networkStatus';
+import { deleteAbandonedFiles } from './pickedFiles';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
@@ -19,6 +20,8 @@ import { tokenStorage } from './tokenStorage';
  * @returns {Omit<import('../types').Platform, 'billing' | 'push'>}
  */
 export function createNativePlatform({ apiUrl, displayName, sentryDsn, supportEmail, version }) {
+  deleteAbandonedFiles();
+
   return {
     config: { apiUrl, supportEmail, version },
     crashReporter: createCrashReporter(sentryDsn),

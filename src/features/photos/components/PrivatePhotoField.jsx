@@ -13,7 +13,7 @@ import { UploadPreview } from './UploadPreview';
  * Edits the single photo of `uploads`, such as an ID image. The preview shows the whole picked
  * file and never loads the server's copy, so that nothing enters the image cache.
  */
-export function PrivatePhotoField({ uploads, title, icon, addLabel, hint, cameraType }) {
+export function PrivatePhotoField({ uploads, title, guide, icon, addLabel, hint, cameraType }) {
   const { t } = useTranslation('photos');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [photo] = uploads.photos;
@@ -31,6 +31,7 @@ export function PrivatePhotoField({ uploads, title, icon, addLabel, hint, camera
         right={photo && <Button variant="text" label={t('retake')} onPress={openSheet} />}
         style={styles.title}
       />
+      {guide}
       {photo ? (
         <UploadPreview
           photo={photo}

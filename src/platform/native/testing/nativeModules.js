@@ -12,6 +12,12 @@ export const nativeModules = {
     clearMemoryCache: jest.fn(async () => null),
     clearDiskCache: jest.fn(async () => null),
   },
+  FileAccess: {
+    getConstants: () => ({ CacheDir: '/cache' }),
+    ls: jest.fn(async () => []),
+    mv: jest.fn(async () => null),
+    unlink: jest.fn(async () => null),
+  },
   ImagePicker: { launchCamera: jest.fn(), launchImageLibrary: jest.fn() },
   NotifeeApiModule: {
     ...createEventMethods(),
