@@ -51,3 +51,4 @@ export { OfflineBar } from './states/OfflineBar';
 export { PagedList } from './states/PagedList';
 export { QueryState } from './states/QueryState';
 export { ListSkeleton, Skeleton, SkeletonGroup } from './states/Skeleton';
+export { useRefreshControl } from './states/useRefreshControl';

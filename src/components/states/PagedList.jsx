@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../i18n';
 import { spacing, useTheme } from '../../theme';
@@ -9,6 +8,7 @@ import { Text } from '../basics/Text';
 import { Button } from '../buttons/Button';
 import { QueryState } from './QueryState';
 import { ListSkeleton } from './Skeleton';
+import { useRefreshControl } from './useRefreshControl';
 
 // FlashList's default keeps the first row in place, which hides rows that are added above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -21,15 +21,7 @@ export function PagedList({
   contentContainerStyle,
   ...listProps
 }) {
-  const { colors } = useTheme();
-  // `query.isRefetching` is also true during background refetches, which must not move the list.
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
+  const refreshControl = useRefreshControl(query.refetch);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
@@ -44,15 +36,7 @@ export function PagedList({
           data={items}
           onEndReached={loadNextPage}
           maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-          refreshControl={
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={refreshList}
-              tintColor={colors.accent}
-              colors={[colors.accent]}
-              progressBackgroundColor={colors.elevated}
-            />
-          }
+          refreshControl={refreshControl}
           ListEmptyComponent={emptyState}
           ListFooterComponent={<NextPageStatus query={query} />}
           contentContainerStyle={[styles.content, contentContainerStyle]}
