@@ -1,5 +1,71 @@
-import { Screen } from '../../../components';
+import { useTranslation } from 'react-i18next';
 
-export function OwnProfileScreen() {
-  return <Screen />;
+import { useCurrentUser } from '../../../api/useCurrentUser';
+import {
+  GolfStatistics,
+  IconButton,
+  LargeHeader,
+  ListRow,
+  ListSection,
+  Notice,
+  Screen,
+  useRefreshControl,
+} from '../../../components';
+import { ROUTES } from '../../../routes/names';
+import { OwnProfileSummary } from '../components/OwnProfileSummary';
+import { VerificationPrompt } from '../components/VerificationPrompt';
+import { useRefetchOwnProfile } from '../ownProfileQueries';
+
+export function OwnProfileScreen({ navigation }) {
+  const { t } = useTranslation('profile');
+  const { id: userId, profile } = useCurrentUser();
+  const refreshControl = useRefreshControl(useRefetchOwnProfile());
+  const openSettings = () => navigation.navigate(ROUTES.ACCOUNT_SETTINGS);
+  const openVerification = () => navigation.navigate(ROUTES.VERIFICATION);
+
+  return (
+    <Screen
+      edges={['top']}
+      isScrollable
+      refreshControl={refreshControl}
+      header={
+        <LargeHeader
+          title={t('own.title')}
+          right={<IconButton icon="cog-outline" label={t('own.settings')} onPress={openSettings} />}
+        />
+      }
+    >
+      <OwnProfileSummary
+        profile={profile}
+        onPreview={() => navigation.navigate(ROUTES.PROFILE_DETAIL, { userId })}
+        onEdit={() => navigation.navigate(ROUTES.PROFILE_EDITOR)}
+      />
+      {!profile.isVerified && (
+        <VerificationPrompt verification={profile.verification} onVerify={openVerification} />
+      )}
+      {profile.visibility === 'paused' && (
+        <Notice
+          icon="eye-off-outline"
+          title={t('own.paused.title')}
+          message={t('own.paused.message')}
+          actionLabel={t('own.paused.action')}
+          onAction={openSettings}
+        />
+      )}
+      <GolfStatistics profile={profile} />
+      <ListSection>
+        <ListRow
+          icon="calendar-month-outline"
+          title={t('own.availability')}
+          onPress={() => navigation.navigate(ROUTES.CALENDAR)}
+        />
+        <ListRow
+          icon="shield-check-outline"
+          title={t('own.identity')}
+          value={t(`own.verificationStates.${profile.verification}`)}
+          onPress={openVerification}
+        />
+      </ListSection>
+    </Screen>
+  );
 }

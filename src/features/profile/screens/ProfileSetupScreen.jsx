@@ -1,5 +1,89 @@
-import { Screen } from '../../../components';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentUser } from '../../../api/useCurrentUser';
+import { Button, FormScreen, PageIntro } from '../../../components';
+import { useSignOut } from '../../auth/queries';
+import { PhotoGrid } from '../../photos/components/PhotoGrid';
+import { usePhotoUploads } from '../../photos/usePhotoUploads';
+import { BasicFields } from '../components/BasicFields';
+import { ChoiceField } from '../components/ChoiceField';
+import { GolfFields } from '../components/GolfFields';
+import { PurposeFields } from '../components/PurposeFields';
+import { SetupHeader } from '../components/SetupHeader';
+import { buildFormValues } from '../formValues';
+import { useSetupDraftStore } from '../store';
+import { useDraftPersistence } from '../useDraftPersistence';
+import { useProfileForm } from '../useProfileForm';
+import { useSetupSteps } from '../useSetupSteps';
+import { PHOTO_LIMIT } from '../validation';
 
 export function ProfileSetupScreen() {
-  return <Screen />;
+  const { t } = useTranslation('profile');
+  const { signupBirthDate } = useCurrentUser();
+  const signOut = useSignOut();
+  const scrollRef = useRef(null);
+  const [initialDraft] = useState(useSetupDraftStore.getState);
+  const uploads = usePhotoUploads({ uploadType: 'profile', initialPhotos: initialDraft.photos });
+  const { form, submitForm } = useProfileForm(
+    initialDraft.values ?? buildFormValues({ birthDate: signupBirthDate }),
+    uploads.photos,
+  );
+  const { stepName, stepIndex, stepCount, openNextStep, openPreviousStep, openFirstInvalidStep } =
+    useSetupSteps(form, scrollRef);
+  const fieldProps = { control: form.control, scrollRef };
+
+  useDraftPersistence(form, uploads.photos);
+
+  async function createProfile() {
+    await submitForm();
+    openFirstInvalidStep();
+  }
+
+  return (
+    <FormScreen
+      scrollRef={scrollRef}
+      header={
+        <SetupHeader
+          stepIndex={stepIndex}
+          stepCount={stepCount}
+          onBack={openPreviousStep}
+          onSignOut={() => signOut.mutate()}
+        />
+      }
+      footer={
+        stepIndex < stepCount - 1 ? (
+          <Button label={t('common:actions.continue')} onPress={openNextStep} />
+        ) : (
+          <Button
+            label={t('setup.submit')}
+            isDisabled={uploads.isUploading}
+            onPress={createProfile}
+          />
+        )
+      }
+    >
+      <PageIntro
+        title={t(`setup.steps.${stepName}.title`)}
+        description={t(`setup.steps.${stepName}.description`)}
+      />
+      {stepName === 'basics' && <BasicFields {...fieldProps} />}
+      {stepName === 'golf' && <GolfFields {...fieldProps} />}
+      {stepName === 'purposes' && <PurposeFields {...fieldProps} />}
+      {stepName === 'photos' && (
+        <ChoiceField name="photoKeys" {...fieldProps}>
+          {({ error }) => (
+            <PhotoGrid
+              uploads={uploads}
+              limit={PHOTO_LIMIT}
+              error={error}
+              hint={t('fields.photosHint')}
+              hasMainPhoto
+              hasAllSlots
+            />
+          )}
+        </ChoiceField>
+      )}
+    </FormScreen>
+  );
 }
