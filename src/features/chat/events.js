@@ -1,6 +1,6 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { reloadQueries } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { useCurrentUser } from '../../api/useCurrentUser';
 import { useSocketEvent } from '../../api/useSocketEvent';
@@ -24,17 +24,10 @@ function useConversationPrefetch() {
 }
 
 export function useChatEvents() {
-  const queryClient = useQueryClient();
   const userId = useCurrentUser().id;
 
   useOutboxLifecycle();
   useConversationPrefetch();
-
-  async function reloadQueries(queryKey) {
-    // Invalidation alone keeps a first fetch in progress, whose result can predate the event.
-    await queryClient.cancelQueries({ queryKey });
-    await queryClient.invalidateQueries({ queryKey });
-  }
 
   useSocketEvent('match:new', () => reloadQueries(queryKeys.matches));
   useSocketEvent('match:closed', () => reloadQueries(queryKeys.matches));

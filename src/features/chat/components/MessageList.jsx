@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { radii, shadows, spacing } from '../../../theme';
 import { buildMessageRows } from '../messageRows';
 import { useMessageHistory } from '../queries';
 import { useUnsentMessages } from '../store';
+import { useOlderMessages } from '../useOlderMessages';
 import { useReadReceipt } from '../useReadReceipt';
 import { ConversationSkeleton } from './ConversationSkeleton';
 import { HistoryHeader } from './HistoryHeader';
@@ -29,11 +30,16 @@ export function MessageList({ match, RoundCard }) {
   const [isAtEnd, setIsAtEnd] = useState(true);
   const historyQuery = useMessageHistory(match.id);
   const storedMessages = historyQuery.data ?? NO_MESSAGES;
+  const handleViewableItemsChanged = useOlderMessages(historyQuery);
   const unsentMessages = useUnsentMessages(match.id);
   const lastUnsentId = unsentMessages.at(-1)?.clientId;
   const rows = useMemo(
     () => buildMessageRows(storedMessages, unsentMessages, match.partnerReadSequence),
     [match.partnerReadSequence, storedMessages, unsentMessages],
+  );
+  const renderRow = useCallback(
+    ({ item }) => <MessageRow row={item} match={match} RoundCard={RoundCard} />,
+    [match, RoundCard],
   );
 
   useReadReceipt(match, storedMessages);
@@ -43,16 +49,6 @@ export function MessageList({ match, RoundCard }) {
       listRef.current?.scrollToEnd({ animated: false });
     }
   }, [lastUnsentId]);
-
-  async function loadOlderMessages() {
-    // A query runs one fetch at a time, so a catch-up in progress must finish first.
-    const { hasNextPage } = historyQuery.isRefetching
-      ? await historyQuery.refetch({ cancelRefetch: false })
-      : historyQuery;
-    if (hasNextPage) {
-      await historyQuery.fetchNextPage({ cancelRefetch: false });
-    }
-  }
 
   function handleScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
@@ -72,11 +68,10 @@ export function MessageList({ match, RoundCard }) {
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.message.roundId ? 'round' : 'text')}
-        renderItem={({ item }) => <MessageRow row={item} match={match} RoundCard={RoundCard} />}
+        renderItem={renderRow}
         ListHeaderComponent={<HistoryHeader match={match} historyQuery={historyQuery} />}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
-        onStartReached={loadOlderMessages}
-        onStartReachedThreshold={1}
+        onViewableItemsChanged={handleViewableItemsChanged}
         onScroll={handleScroll}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -8,22 +8,16 @@ import { getPartnerName, getPartnerThumbnailUrl } from '../partner';
 const AVATAR_SIZE = 72;
 
 /** The matches without a message, as a row of avatars. */
-export function NewMatchList({ query, onMatchPress }) {
+export function NewMatchList({ matches, onMatchPress, onEndReached }) {
   const { t } = useTranslation('chat');
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
 
   return (
     <View>
       <SectionTitle title={t('list.newMatches')} style={styles.title} />
       <FlatList
         horizontal
-        data={query.data}
-        onEndReached={loadNextPage}
+        data={matches}
+        onEndReached={onEndReached}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
         renderItem={({ item: match }) => (

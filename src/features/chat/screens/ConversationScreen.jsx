@@ -1,5 +1,107 @@
-import { Screen } from '../../../components';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-export function ConversationScreen() {
-  return <Screen />;
+import { EmptyState, ErrorState, Header, Screen } from '../../../components';
+import { ROUTES } from '../../../routes/names';
+import { RoundCard } from '../../rounds/components/RoundCard';
+import { RoundInvitationSheet } from '../../rounds/components/RoundInvitationSheet';
+import { Composer } from '../components/Composer';
+import { ConversationHeader } from '../components/ConversationHeader';
+import { ConversationMenu } from '../components/ConversationMenu';
+import { ConversationSkeleton } from '../components/ConversationSkeleton';
+import { MessageList } from '../components/MessageList';
+import { SendRestrictionPanel } from '../components/SendRestrictionPanel';
+import { getPartnerName } from '../partner';
+import { useMatch } from '../queries';
+
+export function ConversationScreen({ navigation, route }) {
+  const { t } = useTranslation('chat');
+  const { data: match, error, refetch } = useMatch(route.params.matchId);
+  const header = <Header onBack={() => navigation.goBack()} />;
+
+  function openMatchList() {
+    navigation.popTo(ROUTES.TABS, { screen: ROUTES.MATCH_LIST });
+  }
+
+  // The member has blocked the partner, so the cached conversation must not appear either.
+  if (error?.code === 'match_not_found') {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          title={t('notFound.title')}
+          action={{ label: t('notFound.action'), onPress: openMatchList }}
+        />
+      </Screen>
+    );
+  }
+  if (!match) {
+    return (
+      <Screen header={header}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <ConversationSkeleton />}
+      </Screen>
+    );
+  }
+  return (
+    <Conversation key={match.id} match={match} navigation={navigation} onBlocked={openMatchList} />
+  );
 }
+
+function Conversation({ match, navigation, onBlocked }) {
+  const [openSheet, setOpenSheet] = useState(null);
+  const { userId } = match.partner;
+  const safetyTarget = { userId, nickname: getPartnerName(match), matchId: match.id };
+  const canSend = match.sendRestrictions.length === 0;
+
+  function closeSheet() {
+    setOpenSheet(null);
+  }
+
+  function openScreen(routeName, params) {
+    closeSheet();
+    navigation.navigate(routeName, params);
+  }
+
+  return (
+    <Screen
+      edges={canSend ? ['top', 'bottom'] : ['top']}
+      header={
+        <ConversationHeader
+          match={match}
+          onBack={() => navigation.goBack()}
+          onOpenProfile={() => openScreen(ROUTES.PROFILE_DETAIL, { userId })}
+          onReport={() => setOpenSheet('report')}
+          onOpenMenu={() => setOpenSheet('menu')}
+        />
+      }
+    >
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.body}>
+        <MessageList match={match} RoundCard={RoundCard} />
+        {canSend ? (
+          <Composer matchId={match.id} onInvite={() => setOpenSheet('invitation')} />
+        ) : (
+          <SendRestrictionPanel restrictions={match.sendRestrictions} />
+        )}
+      </KeyboardAvoidingView>
+      <ConversationMenu
+        isOpen={openSheet === 'menu'}
+        match={match}
+        onClose={closeSheet}
+        onOpenProfile={() => openScreen(ROUTES.PROFILE_DETAIL, { userId })}
+        onOpenSafetyAdvice={() => openScreen(ROUTES.SAFETY_ADVICE)}
+        onReport={() => setOpenSheet('report')}
+        onBlock={() => setOpenSheet('block')}
+      />
+      <RoundInvitationSheet
+        isOpen={openSheet === 'invitation'}
+        match={match}
+        onClose={closeSheet}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+});

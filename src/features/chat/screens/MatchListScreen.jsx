@@ -23,6 +23,11 @@ export function MatchListScreen({ navigation }) {
   const isFocused = useIsFocused();
   const newMatchesQuery = useMatchList('new');
   const conversationsQuery = useMatchList('conversations');
+  const conversations = conversationsQuery.data ?? [];
+  // The lists refetch separately, so both can hold a match just after its first message.
+  const newMatches = (newMatchesQuery.data ?? []).filter(
+    (match) => !conversations.some(({ id }) => id === match.id),
+  );
 
   function refetchLists() {
     return Promise.all([newMatchesQuery.refetch(), conversationsQuery.refetch()]);
@@ -32,7 +37,7 @@ export function MatchListScreen({ navigation }) {
     navigation.navigate(ROUTES.CONVERSATION, { matchId: match.id });
   }
 
-  function renderEmptyState(newMatches) {
+  function renderEmptyState() {
     return newMatches.length > 0 ? (
       <EmptyState
         image={images.ballOnTee}
@@ -64,10 +69,14 @@ export function MatchListScreen({ navigation }) {
         )}
         ListHeaderComponent={
           <>
-            {newMatchesQuery.data?.length > 0 && (
-              <NewMatchList query={newMatchesQuery} onMatchPress={openConversation} />
+            {newMatches.length > 0 && (
+              <NewMatchList
+                matches={newMatches}
+                onMatchPress={openConversation}
+                onEndReached={() => newMatchesQuery.fetchNextPage({ cancelRefetch: false })}
+              />
             )}
-            {conversationsQuery.data?.length > 0 && (
+            {conversations.length > 0 && (
               <SectionTitle title={t('list.messages')} style={styles.title} />
             )}
           </>
