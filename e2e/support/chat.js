@@ -1,3 +1,5 @@
+import { matchMembers } from './members';
+
 export function openMatchList(page, t) {
   return page.getByRole('tab', { name: t('shell:tabs.matches') }).click();
 }
@@ -12,4 +14,11 @@ export async function openConversation(page, t, nickname) {
 export async function submitMessage(page, t, body) {
   await page.getByRole('textbox', { name: t('chat:composer.label') }).fill(body);
   await page.getByRole('button', { name: t('chat:composer.send'), exact: true }).click();
+}
+
+/** Matches the woman Aoi with the man Ren. `manFields` are options of `createMember`. */
+export async function createMatchedPair(createMember, manFields) {
+  const woman = await createMember();
+  const man = await createMember({ gender: 'man', ...manFields });
+  return { woman, man, match: await matchMembers(woman, man) };
 }
