@@ -10,6 +10,7 @@ export { IconButton } from './buttons/IconButton';
 export { Touchable } from './buttons/Touchable';
 export { CountBadge } from './display/CountBadge';
 export { DateTile } from './display/DateTile';
+export { IconList } from './display/IconList';
 export { ListRow } from './display/ListRow';
 export { ListSection } from './display/ListSection';
 export { Notice } from './display/Notice';

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useTheme } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { IconTile } from '../basics/IconTile';
 import { Text } from '../basics/Text';
@@ -16,9 +16,16 @@ export function ListRow({
   left,
   right,
   onPress,
+  isLoading = false,
   isDisabled = false,
   ...touchableProps
 }) {
+  const { colors } = useTheme();
+  const indicator = isLoading ? (
+    <ActivityIndicator aria-hidden color={colors.accent} />
+  ) : (
+    <Icon name="chevron-right" size={22} color="textMuted" />
+  );
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : left}
@@ -47,13 +54,14 @@ export function ListRow({
   return (
     <Touchable
       aria-label={[title, description, value].filter(Boolean).join(', ')}
+      aria-busy={isLoading}
       onPress={onPress}
-      isDisabled={isDisabled}
+      isDisabled={isDisabled || isLoading}
       style={[styles.row, isDisabled && styles.disabled]}
       {...touchableProps}
     >
       {content}
-      {!right && <Icon name="chevron-right" size={22} color="textMuted" />}
+      {!right && indicator}
     </Touchable>
   );
 }

@@ -9,7 +9,10 @@ import { IconButton } from '../buttons/IconButton';
 import { CharacterCounter } from './CharacterCounter';
 import { FieldFrame } from './FieldFrame';
 
-/** `characterLimit` only shows a counter: truncating the input would break IME composition. */
+/**
+ * `characterLimit` only shows a counter: truncating the input would break IME composition.
+ * With `isCompact`, a `multiline` field starts at the height of one line.
+ */
 export function TextField({
   label,
   value,
@@ -18,6 +21,7 @@ export function TextField({
   icon,
   characterLimit,
   multiline = false,
+  isCompact = false,
   isPassword = false,
   onFocus,
   onBlur,
@@ -59,7 +63,7 @@ export function TextField({
         multiline={multiline}
         onFocus={handleFocus}
         onBlur={handleBlur}
-        style={[styles.input, multiline && styles.multiline]}
+        style={[styles.input, multiline && styles.multiline, isCompact && styles.compact]}
         {...passwordProps}
         {...inputProps}
       />
@@ -80,5 +84,6 @@ const styles = StyleSheet.create({
   icon: { alignSelf: 'center', marginLeft: spacing.md, marginRight: -spacing.sm },
   input: { flex: 1, paddingHorizontal: 15, paddingVertical: spacing.md },
   multiline: { minHeight: 120, maxHeight: 200, paddingTop: spacing.lg, textAlignVertical: 'top' },
+  compact: { minHeight: 0 },
   revealButton: { marginRight: spacing.xs },
 });

@@ -1,0 +1,65 @@
+/** Edits every cached query that can show another member. */
+import { buildPagesUpdater } from '../../api/pagedQuery';
+import { queryClient, reloadQueries } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
+
+const MEMBER_QUERY_KEYS = [
+  queryKeys.candidates,
+  queryKeys.likes,
+  queryKeys.matches,
+  queryKeys.posts,
+  queryKeys.profiles,
+  queryKeys.rounds,
+];
+
+function getCachedData(queryKey) {
+  return queryClient
+    .getQueriesData({ queryKey })
+    .map(([, data]) => data)
+    .filter(Boolean);
+}
+
+function filterPagedLists(queryKey, shouldKeep) {
+  queryClient.setQueriesData(
+    { queryKey },
+    buildPagesUpdater((items) => items.filter(shouldKeep)),
+  );
+}
+
+function findCachedMatch(partnerId) {
+  const listedMatches = getCachedData([...queryKeys.matches, 'list'])
+    .flatMap((list) => list.pages)
+    .flatMap((page) => page.items);
+  return [...getCachedData([...queryKeys.matches, 'detail']), ...listedMatches].find(
+    (match) => match.partner.userId === partnerId,
+  );
+}
+
+function removeConversation(partnerId) {
+  const match = findCachedMatch(partnerId);
+  if (match) {
+    queryClient.removeQueries({ queryKey: [...queryKeys.matches, 'detail', match.id] });
+    queryClient.removeQueries({ queryKey: [...queryKeys.messages, match.id] });
+  }
+}
+
+export function reloadMemberQueries() {
+  MEMBER_QUERY_KEYS.forEach((queryKey) => reloadQueries(queryKey));
+}
+
+/** Invalidation alone would leave `userId` in the lists that are inactive or fail to refetch. */
+export async function removeCachedMember(userId) {
+  // The response of a fetch in progress can still contain the member.
+  await Promise.all(MEMBER_QUERY_KEYS.map((queryKey) => queryClient.cancelQueries({ queryKey })));
+
+  const isOtherMember = (member) => member.userId !== userId;
+  removeConversation(userId);
+  filterPagedLists(queryKeys.candidates, isOtherMember);
+  filterPagedLists(queryKeys.likes, isOtherMember);
+  filterPagedLists(queryKeys.matches, (match) => isOtherMember(match.partner));
+  filterPagedLists(queryKeys.posts, (post) => isOtherMember(post.author));
+  queryClient.setQueryData([...queryKeys.rounds, 'upcoming'], (rounds) =>
+    rounds?.filter((round) => isOtherMember(round.partner)),
+  );
+  queryClient.setQueryData([...queryKeys.profiles, userId], null);
+}

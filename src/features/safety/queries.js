@@ -1,0 +1,50 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { buildPagesUpdater, usePagedQuery } from '../../api/pagedQuery';
+import { queryClient, reloadQueries } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
+import { createBlock, createReport, deleteBlock, fetchBlocks } from '../../api/safety';
+import { showToast } from '../../components';
+import { i18n } from '../../i18n';
+import { reloadMemberQueries, removeCachedMember } from './memberCache';
+
+export function useCreateReport() {
+  return useMutation({ mutationFn: createReport, meta: { hasErrorToast: false } });
+}
+
+export function useBlockList() {
+  return usePagedQuery({ queryKey: queryKeys.blocks, fetchPage: fetchBlocks });
+}
+
+/**
+ * The mutation takes `{userId, nickname}`. `onBlocked` runs before the member leaves the cache,
+ * which can unmount the caller.
+ */
+export function useBlockMember(onBlocked) {
+  return useMutation({
+    mutationFn: ({ userId }) => createBlock(userId),
+    onSuccess: async (_response, { userId, nickname }) => {
+      onBlocked();
+      await removeCachedMember(userId);
+      reloadMemberQueries();
+      reloadQueries(queryKeys.blocks);
+      showToast(i18n.t('safety:block.done', { nickname }));
+    },
+  });
+}
+
+/** The mutation takes `{userId, nickname}`. */
+export function useUnblockMember() {
+  return useMutation({
+    mutationFn: ({ userId }) => deleteBlock(userId),
+    onSuccess: (_response, { userId, nickname }) => {
+      queryClient.setQueryData(
+        queryKeys.blocks,
+        buildPagesUpdater((members) => members.filter((member) => member.userId !== userId)),
+      );
+      reloadMemberQueries();
+      reloadQueries(queryKeys.blocks);
+      showToast(i18n.t('safety:unblock.done', { nickname }));
+    },
+  });
+}
