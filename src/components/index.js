@@ -11,6 +11,7 @@ export { Touchable } from './buttons/Touchable';
 export { CountBadge } from './display/CountBadge';
 export { DateTile } from './display/DateTile';
 export { IconList } from './display/IconList';
+export { ListCard } from './display/ListCard';
 export { ListRow } from './display/ListRow';
 export { ListSection } from './display/ListSection';
 export { Notice } from './display/Notice';

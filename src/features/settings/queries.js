@@ -1,0 +1,44 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { deleteAccount, fetchAccountExport, saveVisibility } from '../../api/account';
+import { queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
+import { showToast } from '../../components';
+import { i18n } from '../../i18n';
+import { usePlatform } from '../../platform';
+import { endSession } from '../../store/sessionStore';
+import { getToday } from '../../utils/days';
+
+export function useSaveVisibility() {
+  return useMutation({
+    mutationFn: saveVisibility,
+    onSuccess: async (profile) => {
+      // A response to an earlier `GET /me` would restore the previous profile.
+      await queryClient.cancelQueries({ queryKey: queryKeys.me });
+      queryClient.setQueryData(queryKeys.me, (user) => user && { ...user, profile });
+      showToast(i18n.t('settings:visibility.saved'));
+    },
+  });
+}
+
+/** Passes the member's data to the system share sheet as a JSON file. */
+export function useExportAccount() {
+  const { sharing } = usePlatform();
+
+  return useMutation({
+    mutationFn: async () => {
+      const data = await fetchAccountExport();
+      await sharing.shareJsonFile({ fileName: `teeyori-${getToday()}.json`, data });
+    },
+  });
+}
+
+export function useDeleteAccount() {
+  return useMutation({
+    mutationFn: deleteAccount,
+    onSuccess: async () => {
+      await endSession('voluntary');
+      showToast(i18n.t('settings:deletion.done'));
+    },
+  });
+}
