@@ -12,6 +12,7 @@ import {
   Text,
 } from '../../../components';
 import { ROUTES } from '../../../routes/names';
+import { spacing } from '../../../theme';
 import { BlockedMemberRow } from '../components/BlockedMemberRow';
 import { useBlockList, useUnblockMember } from '../queries';
 
