@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, userEvent } from '@testing-library/react-native';
 
 import { Text } from '../../components';
 import { SignedOutNavigator } from '../../navigation/SignedOutNavigator';
