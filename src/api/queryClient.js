@@ -1,8 +1,9 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { showErrorToast } from '../components';
 import { useConnectivityStore } from '../store/connectivityStore';
-import { CACHE_LIFETIME_MS, persistOptions } from './queryPersistence';
+import { CACHE_LIFETIME_MS, persistOptions, unthrottledPersister } from './queryPersistence';
 
 const STALE_TIME_MS = 30_000;
 
@@ -51,6 +52,16 @@ export const queryClient = new QueryClient({
 export async function reloadQueries(queryKey) {
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
+}
+
+/** Writes the cache to storage now. Automatic writes are delayed by up to one second. */
+export function saveQueryCache(appVersion) {
+  return persistQueryClientSave({
+    ...persistOptions,
+    persister: unthrottledPersister,
+    queryClient,
+    buster: appVersion,
+  });
 }
 
 export async function clearQueryCache() {

@@ -50,12 +50,15 @@ function serializeCache({ clientState, ...metadata }) {
   return JSON.stringify({ ...metadata, clientState: { queries, mutations: [] } });
 }
 
+const persisterOptions = { storage: appStorage, key: 'queryCache', serialize: serializeCache };
+
+export const unthrottledPersister = createAsyncStoragePersister({
+  ...persisterOptions,
+  throttleTime: 0,
+});
+
 export const persistOptions = {
-  persister: createAsyncStoragePersister({
-    storage: appStorage,
-    key: 'queryCache',
-    serialize: serializeCache,
-  }),
+  persister: createAsyncStoragePersister(persisterOptions),
   maxAge: CACHE_LIFETIME_MS,
   dehydrateOptions: {
     // The default omits a query whose last refetch failed, which would erase the cache offline.

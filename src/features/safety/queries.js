@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { buildPagesUpdater, usePagedQuery } from '../../api/pagedQuery';
-import { queryClient, reloadQueries } from '../../api/queryClient';
+import { queryClient, reloadQueries, saveQueryCache } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { createBlock, createReport, deleteBlock, fetchBlocks } from '../../api/safety';
 import { showToast } from '../../components';
 import { i18n } from '../../i18n';
+import { usePlatform } from '../../platform';
 import { reloadMemberQueries, removeCachedMember } from './memberCache';
 
 export function useCreateReport() {
@@ -21,11 +22,14 @@ export function useBlockList() {
  * which can unmount the caller.
  */
 export function useBlockMember(onBlocked) {
+  const { version } = usePlatform().config;
+
   return useMutation({
     mutationFn: ({ userId }) => createBlock(userId),
     onSuccess: async (_response, { userId, nickname }) => {
       onBlocked();
       await removeCachedMember(userId);
+      await saveQueryCache(version);
       reloadMemberQueries();
       reloadQueries(queryKeys.blocks);
       showToast(i18n.t('safety:block.done', { nickname }));
