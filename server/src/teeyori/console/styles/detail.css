@@ -73,21 +73,23 @@
 .viewer figcaption {
   display: flex;
   align-items: center;
-  white-space: nowrap;
 }
 
 .viewer figcaption span {
   flex: 1;
-  overflow: hidden;
-  text-overflow: ellipsis;
+  line-height: 1.15;
 }
 
 .viewer-frame {
-  height: max(16rem, 33cqw);
+  aspect-ratio: 3 / 4;
   overflow: auto;
   border-radius: 20px;
   background: var(--surface);
   scrollbar-width: none;
+}
+
+.viewer:first-child .viewer-frame {
+  aspect-ratio: 3 / 2;
 }
 
 .viewer-canvas {

@@ -104,9 +104,9 @@
 
 #toasts {
   position: fixed;
-  inset: 20px 20px auto;
+  inset: auto 16px 112px;
   display: flex;
-  justify-content: center;
+  max-width: 32rem;
   pointer-events: none;
 }
 
@@ -135,7 +135,7 @@ dialog {
   padding: 32px;
   border: 1px solid var(--border);
   border-radius: 32px;
-  background: var(--background);
+  background: var(--elevated);
   box-shadow: var(--shadow);
   color: inherit;
 }

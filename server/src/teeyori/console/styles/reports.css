@@ -44,7 +44,7 @@
 .photo-grid img {
   display: block;
   width: 100%;
-  max-height: 20rem;
+  aspect-ratio: 1;
   border-radius: 14px;
   background: var(--surface);
   object-fit: contain;
@@ -92,7 +92,11 @@
   font-size: 0.9375rem;
 }
 
-.history h3 {
+.history .photo-grid {
+  grid-template-columns: 1fr 1fr;
+}
+
+.history > div > h3 {
   margin-bottom: 10px;
   padding-bottom: 8px;
   border-bottom: 1px solid var(--border);

@@ -37,7 +37,7 @@
 .sidebar nav,
 .sidebar-actions {
   display: flex;
-  flex-direction: inherit;
+  flex-flow: inherit;
 }
 
 .sidebar nav {
@@ -125,9 +125,19 @@
   }
 
   .sidebar {
-    flex-direction: row;
+    flex-flow: row wrap;
+    gap: 0 12px;
     align-items: center;
     padding: 8px 12px;
+  }
+
+  .sidebar .brand .caption {
+    display: none;
+  }
+
+  .sidebar nav a {
+    gap: 8px;
+    font-size: 1rem;
   }
 
   .sidebar-actions {

@@ -20,6 +20,7 @@
   color-scheme: light dark;
   --background: light-dark(#ffffff, #161418);
   --surface: light-dark(#f5f4f6, #242128);
+  --elevated: light-dark(#ffffff, #242128);
   --border: light-dark(#eceaee, #35313b);
   --control-border: light-dark(#d9d6dd, #4a4552);
   --field-border: #8f8a96;

@@ -5,7 +5,7 @@ export function createBrand() {
   return createElement(
     'div',
     { class: 'brand' },
-    createElement('img', { src: 'logo.svg', role: 'presentation' }),
+    createElement('img', { src: 'logo.svg', alt: '' }),
     createElement('strong', {}, 'Teeyori'),
     createElement('span', { class: 'caption' }, t('console')),
   );

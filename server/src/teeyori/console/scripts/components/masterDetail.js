@@ -10,9 +10,9 @@ import { createEmptyState, createSkeleton } from './states.js';
 /**
  * A paged list with one row for each member, beside the detail of the selected row.
  *
- * `describeItem(item)` returns `{member, description, tag}`. `renderDetail(item, onDecided)` returns
- * the detail; `onDecided` reloads the list and selects the same member if still listed, and
- * otherwise the next.
+ * `describeItem(item)` returns `{member, description, tag}`, and `renderDetail(item, onDecided)`
+ * the detail. `onDecided` reloads the list, and selects the same member if still listed or else
+ * the next.
  */
 export function createMasterDetail({
   title,

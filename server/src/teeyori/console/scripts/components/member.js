@@ -9,7 +9,7 @@ import { createIcon } from './icon.js';
 
 export function createAvatar({ photo }) {
   return photo
-    ? createElement('img', { class: 'avatar', src: photo.thumbnailUrl, role: 'presentation' })
+    ? createElement('img', { class: 'avatar', src: photo.thumbnailUrl, alt: '' })
     : createElement('span', { class: 'avatar' }, createIcon('account'));
 }
 

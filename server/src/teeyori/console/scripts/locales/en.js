@@ -118,7 +118,8 @@ export const en = {
   'member.deleted': 'Deleted user',
   'member.withoutProfile': 'Unnamed member',
   'member.suspended': 'Suspended',
-  'member.hiddenByReports': 'Hidden from Discover while three or more members have open reports.',
+  'member.hiddenByReports':
+    'Hidden from Discover until reviewed: reported by three or more members.',
   'member.age': 'Age',
   'member.ageValue': (age) => `${age}`,
   'member.gender': 'Gender',
