@@ -30,8 +30,8 @@ def test_code_is_mailed_whether_or_not_the_address_has_an_account(client, mail_s
 @pytest.mark.parametrize(
     ("accept_language", "expected_subject"),
     [
-        ("ja-JP,ja;q=0.9,en;q=0.8", "【Teeyori】認証コードのお知らせ"),
-        ("fr, ja;q=0.5", "【Teeyori】認証コードのお知らせ"),
+        ("ja-JP,ja;q=0.9,en;q=0.8", "【Teeyori】確認コードのお知らせ"),
+        ("fr, ja;q=0.5", "【Teeyori】確認コードのお知らせ"),
         ("en-US,ja;q=0.5", "Your Teeyori code"),
         ("fr", "Your Teeyori code"),
     ],

@@ -56,7 +56,7 @@ def test_japanese_text_arrives_unchanged(mail_sink, request_code_by_smtp):
     request_code_by_smtp(mail_sink.port)
 
     [mail] = mail_sink.list_mails(EMAIL)
-    assert mail.subject == "【Teeyori】認証コードのお知らせ"
+    assert mail.subject == "【Teeyori】確認コードのお知らせ"
     assert "10分以内にご入力ください。" in mail.body
 
 

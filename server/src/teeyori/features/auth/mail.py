@@ -6,7 +6,7 @@ from teeyori.models.notifications import Language
 
 SUBJECTS = {
     Language.ENGLISH: "Your Teeyori code",
-    Language.JAPANESE: "【Teeyori】認証コードのお知らせ",
+    Language.JAPANESE: "【Teeyori】確認コードのお知らせ",
 }
 
 BODIES = {
@@ -18,7 +18,7 @@ Enter it within {minutes} minutes. Don't share it: Teeyori staff will never ask 
 If you didn't request a code, you can ignore this e-mail.
 """,
     Language.JAPANESE: """\
-Teeyoriの認証コードは {code} です。
+Teeyoriの確認コードは {code} です。
 
 {minutes}分以内にご入力ください。
 このコードは誰にも教えないでください。運営スタッフがお尋ねすることはありません。
