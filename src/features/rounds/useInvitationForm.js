@@ -19,6 +19,7 @@ export function useInvitationForm(matchId, onClose) {
 
   function closeForm() {
     useInvitationDraftStore.setState({ [matchId]: form.getValues() });
+    form.clearErrors();
     onClose();
   }
 

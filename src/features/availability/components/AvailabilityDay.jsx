@@ -13,7 +13,7 @@ export function AvailabilityDay({ day, slot, selectedSlot }) {
   const { haptics } = usePlatform();
   const toggleSlot = useSlotToggle(day);
   const isDisabled = day < getToday() || day > getLastPlannableDay();
-  const holidayLabel = isPublicHoliday(day) ? t('holiday') : null;
+  const holidayLabel = !isDisabled && isPublicHoliday(day) ? t('holiday') : null;
   const labels = [formatDay(day, 'full'), holidayLabel, slot && t(`golf:slots.${slot}`)];
   const unmarkedVariant = holidayLabel ? 'holiday' : 'unmarked';
 

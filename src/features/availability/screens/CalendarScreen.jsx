@@ -5,7 +5,7 @@ import { Button, Header, QueryState, Screen, Text, useRefreshControl } from '../
 import { ROUTES } from '../../../routes/names';
 import { getToday } from '../../../utils/days';
 import { getSearchableDays } from '../../candidates/filters';
-import { useSearchStore } from '../../candidates/store';
+import { searchOwnDays } from '../../candidates/store';
 import { RoundDetailSheet } from '../../rounds/components/RoundDetailSheet';
 import { UpcomingRoundList } from '../../rounds/components/UpcomingRoundList';
 import { useUpcomingRounds } from '../../rounds/queries';
@@ -67,12 +67,10 @@ export function CalendarScreen({ navigation }) {
 
 function PartnerSearchButton({ availability, navigation }) {
   const { t } = useTranslation('availability');
-  const { filters, setFilters, selectDay } = useSearchStore();
   const hasSearchableDays = getSearchableDays(availability, getToday()).length > 0;
 
   function showAvailableCandidates() {
-    setFilters({ ...filters, requireAvailabilityOverlap: true });
-    selectDay(null);
+    searchOwnDays();
     navigation.popTo(ROUTES.TABS, { screen: ROUTES.CANDIDATES });
   }
 
