@@ -7,6 +7,8 @@ import { EmptyState, ErrorState, Header, Screen } from '../../../components';
 import { ROUTES } from '../../../routes/names';
 import { RoundCard } from '../../rounds/components/RoundCard';
 import { RoundInvitationSheet } from '../../rounds/components/RoundInvitationSheet';
+import { BlockConfirmationSheet } from '../../safety/components/BlockConfirmationSheet';
+import { ReportSheet } from '../../safety/components/ReportSheet';
 import { Composer } from '../components/Composer';
 import { ConversationHeader } from '../components/ConversationHeader';
 import { ConversationMenu } from '../components/ConversationMenu';
@@ -97,6 +99,16 @@ function Conversation({ match, navigation, onBlocked }) {
         isOpen={openSheet === 'invitation'}
         match={match}
         onClose={closeSheet}
+      />
+      <ReportSheet
+        target={openSheet === 'report' ? safetyTarget : null}
+        onClose={closeSheet}
+        onBlocked={onBlocked}
+      />
+      <BlockConfirmationSheet
+        target={openSheet === 'block' ? safetyTarget : null}
+        onClose={closeSheet}
+        onBlocked={onBlocked}
       />
     </Screen>
   );
