@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { fakeNetwork } from './fakeNetwork';
@@ -57,6 +58,16 @@ export const fakeApi = {
   /** Answers `route` with an error; the arguments after `route` are those of `buildHttpError`. */
   failOn(route, status, code, fields) {
     fakeApi.on(route, () => Promise.reject(buildHttpError(status, code, fields)));
+  },
+
+  /** Keeps requests to `route` pending until the returned function answers them with a body. */
+  hold(route) {
+    let resolveBody;
+    const body = new Promise((resolve) => {
+      resolveBody = resolve;
+    });
+    fakeApi.on(route, () => body);
+    return (response) => act(async () => resolveBody(response));
   },
 
   getRequests(route) {
