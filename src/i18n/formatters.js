@@ -68,6 +68,7 @@ export function formatDetails(details) {
   return details.filter(Boolean).join(i18n.t('separators.details'));
 }
 
-export function formatYen(amount) {
-  return `¥${amount.toLocaleString('ja-JP')}`;
+/** Format a price as "¥3,800" in both languages. The locale `ja-JP` has a full-width yen sign. */
+export function formatPrice(amount, currency) {
+  return amount.toLocaleString('en-US', { style: 'currency', currency });
 }

@@ -1,4 +1,10 @@
-import { formatDay, formatDetails, formatRelativeTime, formatTime, formatYen } from './formatters';
+import {
+  formatDay,
+  formatDetails,
+  formatPrice,
+  formatRelativeTime,
+  formatTime,
+} from './formatters';
 import { i18n } from './i18n';
 
 afterEach(async () => {
@@ -40,5 +46,5 @@ test('omits empty details', () => {
 });
 
 test('groups the digits of a price', () => {
-  expect(formatYen(14400)).toBe('¥14,400');
+  expect(formatPrice(14400, 'JPY')).toBe('¥14,400');
 });

@@ -3,10 +3,10 @@ export {
   formatDay,
   formatDetails,
   formatList,
+  formatPrice,
   formatRelativeDay,
   formatRelativeTime,
   formatTime,
-  formatYen,
 } from './formatters';
 export { i18n } from './i18n';
 export { LANGUAGE_PREFERENCES, useLanguageStore } from './language';
