@@ -3,10 +3,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { useIsOffline } from '../../store/connectivityStore';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Touchable } from '../buttons/Touchable';
+import { OFFLINE_BAR_HEIGHT } from '../states/OfflineBar';
 
 const TONE_ICONS = { success: 'check-circle', error: 'alert-circle', info: 'information' };
 const NO_ANIMATION = { type: 'timing', duration: 0 };
@@ -20,12 +22,13 @@ const toastConfig = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const barHeight = useIsOffline() ? OFFLINE_BAR_HEIGHT : 0;
 
   return (
     <Toast
       type="message"
       config={toastConfig}
-      topOffset={insets.top + spacing.sm}
+      topOffset={insets.top + barHeight + spacing.sm}
       animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
     />
   );

@@ -5,6 +5,8 @@ import { createThemedStyles, spacing } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 
+export const OFFLINE_BAR_HEIGHT = 30;
+
 export function OfflineBar() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -21,11 +23,11 @@ export function OfflineBar() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
+    minHeight: OFFLINE_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingVertical: 5,
     backgroundColor: colors.inverse,
   },
 }));
