@@ -1,3 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { fetchLikes, fetchLikeSummary } from '../../api/likes';
+import { usePagedQuery } from '../../api/pagedQuery';
+import { queryKeys } from '../../api/queryKeys';
+
+/** @param {'received' | 'sent'} direction */
+export function useLikeList(direction) {
+  return usePagedQuery({
+    queryKey: [...queryKeys.likes, 'list', direction],
+    fetchPage: (page) => fetchLikes(direction, page),
+  });
+}
+
+function useLikeSummary() {
+  return useQuery({ queryKey: [...queryKeys.likes, 'summary'], queryFn: fetchLikeSummary }).data;
+}
+
 export function useReceivedLikeCount() {
-  return 0;
+  return useLikeSummary()?.receivedCount ?? 0;
+}
+
+export function useIsLikeLimitReached() {
+  return useLikeSummary()?.remainingLikeCount === 0;
 }
