@@ -1,0 +1,28 @@
+import { formatDay, i18n } from '../../i18n';
+import { SKILL_LEVELS } from '../../utils/golf';
+
+const REASONS_BY_LEVEL_DISTANCE = ['sameLevel', 'similarLevel'];
+
+/** Returns "You’re both free Sat 16 +2", or null without a shared day. */
+export function formatSharedDays([firstDay, ...otherDays]) {
+  if (!firstDay) {
+    return null;
+  }
+  return i18n.t(`candidates:reasons.${otherDays.length > 0 ? 'sharedDays' : 'sharedDay'}`, {
+    day: formatDay(firstDay.day, 'short'),
+    otherDayCount: otherDays.length,
+  });
+}
+
+/** Returns the texts of what, besides shared days, raises the rank of `profile` for `viewer`. */
+export function listSimilarities(profile, viewer) {
+  const levelDistance = Math.abs(
+    SKILL_LEVELS.indexOf(profile.skillLevel) - SKILL_LEVELS.indexOf(viewer.skillLevel),
+  );
+  return [
+    profile.prefecture === viewer.prefecture && 'samePrefecture',
+    REASONS_BY_LEVEL_DISTANCE[levelDistance],
+  ]
+    .filter(Boolean)
+    .map((reason) => i18n.t(`candidates:reasons.${reason}`));
+}
