@@ -11,6 +11,7 @@ import likes from './likes.json';
 import notifications from './notifications.json';
 import photos from './photos.json';
 import profile from './profile.json';
+import profileDetail from './profileDetail.json';
 import rounds from './rounds.json';
 import safety from './safety.json';
 import settings from './settings.json';
@@ -31,6 +32,7 @@ export const en = {
   notifications,
   photos,
   profile,
+  profileDetail,
   rounds,
   safety,
   settings,
