@@ -7,7 +7,6 @@ import { getTextLength, normalizeInput, trimText } from '../../utils/text';
 
 export const NICKNAME_LENGTH = { min: 2, max: 20 };
 export const BIO_LENGTH = { min: 0, max: 500 };
-export const PHOTO_LIMIT = 6;
 const YEARS_PLAYING_RANGE = { min: 0, max: 80 };
 
 /** Defers translation until validation, when the language is known. */

@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   field: { gap: spacing.sm, marginTop: -spacing.sm },
   title: { minHeight: sizes.touchTarget, marginBottom: -spacing.sm },
   preview: { width: '100%', aspectRatio: 3 / 2 },
-  addButton: { minHeight: 140, padding: spacing.lg, borderRadius: radii.card },
+  addButton: { padding: spacing.lg, borderRadius: radii.card },
 });

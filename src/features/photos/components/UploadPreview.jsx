@@ -39,7 +39,9 @@ export function UploadPreview({ photo, thumbnailUrl, label, resizeMode, onRetry,
 
   return (
     <View style={[styles.frame, style]}>
-      <Photo url={thumbnailUrl} label={label} style={StyleSheet.absoluteFill} />
+      {photo.status !== 'failed' && (
+        <Photo url={thumbnailUrl} label={label} style={StyleSheet.absoluteFill} />
+      )}
       {photo.image && (
         <Image
           aria-hidden

@@ -8,12 +8,13 @@ import {
   OptionCard,
   PrefecturePicker,
   SelectField,
+  Text,
 } from '../../../components';
 import { spacing } from '../../../theme';
 import { getToday } from '../../../utils/days';
 import { GENDERS } from '../../../utils/golf';
 import { NICKNAME_LENGTH } from '../validation';
-import { ChoiceField } from './ChoiceField';
+import { ScrollTargetField } from './ScrollTargetField';
 
 const IDENTITY_LOCKING_STATES = ['pending', 'approved'];
 
@@ -32,6 +33,9 @@ function GenderField({ value, onChange, error, isLocked }) {
   }
   return (
     <>
+      <Text aria-hidden variant="caption" color="textMuted" style={styles.genderLabel}>
+        {t('fields.gender')}
+      </Text>
       <View role="radiogroup" aria-label={t('fields.gender')} style={styles.genders}>
         {GENDERS.map((gender) => (
           <OptionCard
@@ -65,10 +69,10 @@ export function BasicFields({ control, scrollRef, verification = 'none' }) {
         textContentType="nickname"
         enterKeyHint="done"
       />
-      <ChoiceField control={control} name="gender" scrollRef={scrollRef}>
+      <ScrollTargetField control={control} name="gender" scrollRef={scrollRef}>
         {(field) => <GenderField {...field} isLocked={isLocked} />}
-      </ChoiceField>
-      <ChoiceField control={control} name="birthDate" scrollRef={scrollRef}>
+      </ScrollTargetField>
+      <ScrollTargetField control={control} name="birthDate" scrollRef={scrollRef}>
         {(field) => (
           <DateField
             {...field}
@@ -78,8 +82,8 @@ export function BasicFields({ control, scrollRef, verification = 'none' }) {
             isDisabled={isLocked}
           />
         )}
-      </ChoiceField>
-      <ChoiceField control={control} name="prefecture" scrollRef={scrollRef}>
+      </ScrollTargetField>
+      <ScrollTargetField control={control} name="prefecture" scrollRef={scrollRef}>
         {(field) => (
           <PrefecturePicker
             {...field}
@@ -87,12 +91,13 @@ export function BasicFields({ control, scrollRef, verification = 'none' }) {
             placeholder={t('fields.prefecturePlaceholder')}
           />
         )}
-      </ChoiceField>
+      </ScrollTargetField>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  genderLabel: { marginBottom: -spacing.xs, paddingHorizontal: spacing.lg },
   genders: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   gender: { flexGrow: 1, minWidth: '47%' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FieldMessage, FormTextField, OptionCard } from '../../../components';
 import { spacing } from '../../../theme';
 import { AVERAGE_SCORE_RANGE, SKILL_LEVELS } from '../../../utils/golf';
-import { ChoiceField } from './ChoiceField';
+import { ScrollTargetField } from './ScrollTargetField';
 
 const SKILL_LEVEL_ICONS = {
   beginner: 'sprout',
@@ -47,9 +47,9 @@ export function GolfFields({ control, scrollRef }) {
 
   return (
     <>
-      <ChoiceField control={control} name="skillLevel" scrollRef={scrollRef}>
+      <ScrollTargetField control={control} name="skillLevel" scrollRef={scrollRef}>
         {(field) => <SkillLevelField {...field} />}
-      </ChoiceField>
+      </ScrollTargetField>
       <View style={styles.numbers}>
         <FormTextField
           control={control}

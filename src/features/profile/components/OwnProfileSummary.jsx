@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Avatar, Button, MemberName, Text, Touchable } from '../../../components';
-import { spacing } from '../../../theme';
+import { Avatar, Button, Icon, MemberName, Text, Touchable } from '../../../components';
+import { createThemedStyles, radii, spacing } from '../../../theme';
 
 export function OwnProfileSummary({ profile, onPreview, onEdit }) {
   const { t } = useTranslation('profile');
+  const styles = useStyles();
 
   return (
     <View style={styles.summary}>
       <Touchable aria-label={t('own.preview')} onPress={onPreview}>
         <Avatar url={profile.photos[0].thumbnailUrl} size={102} hasRing />
+        <View style={styles.previewBadge}>
+          <Icon name="eye-outline" size={18} color="accent" />
+        </View>
       </Touchable>
       <View style={styles.details}>
         <MemberName
@@ -18,6 +22,7 @@ export function OwnProfileSummary({ profile, onPreview, onEdit }) {
           age={profile.age}
           isVerified={profile.isVerified}
           variant="title"
+          numberOfLines={3}
         />
         <Text variant="small" color="textMuted">
           {t(`golf:prefectures.${profile.prefecture}`)}
@@ -35,8 +40,18 @@ export function OwnProfileSummary({ profile, onPreview, onEdit }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  previewBadge: {
+    position: 'absolute',
+    right: -2,
+    bottom: -2,
+    padding: 5,
+    borderWidth: 2,
+    borderRadius: radii.pill,
+    borderColor: colors.background,
+    backgroundColor: colors.accentTint,
+  },
   details: { flex: 1, alignItems: 'flex-start' },
   editButton: { maxWidth: '100%', marginTop: 6 },
-});
+}));

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, FieldMessage, FormTextField } from '../../../components';
+import { ChipGroup, FieldMessage, TextField } from '../../../components';
 import { PURPOSES } from '../../../utils/golf';
 import { BIO_LENGTH } from '../validation';
-import { ChoiceField } from './ChoiceField';
+import { ScrollTargetField } from './ScrollTargetField';
 
 const PURPOSE_ICONS = {
   round_partner: 'golf',
@@ -23,23 +23,28 @@ export function PurposeFields({ control, scrollRef }) {
 
   return (
     <>
-      <ChoiceField control={control} name="purposes" scrollRef={scrollRef}>
+      <ScrollTargetField control={control} name="purposes" scrollRef={scrollRef}>
         {({ error, ...field }) => (
           <>
             <ChipGroup {...field} label={t('fields.purposes')} options={options} isMultiple />
             <FieldMessage error={error} />
           </>
         )}
-      </ChoiceField>
-      <FormTextField
-        control={control}
-        name="bio"
-        label={t('fields.bio')}
-        placeholder={t('fields.bioPlaceholder')}
-        hint={t('fields.bioHint')}
-        characterLimit={BIO_LENGTH.max}
-        multiline
-      />
+      </ScrollTargetField>
+      {/* Focusing this tall field would leave its error behind the keyboard. */}
+      <ScrollTargetField control={control} name="bio" scrollRef={scrollRef}>
+        {({ onChange, ...field }) => (
+          <TextField
+            {...field}
+            onChangeText={onChange}
+            label={t('fields.bio')}
+            placeholder={t('fields.bioPlaceholder')}
+            hint={t('fields.bioHint')}
+            characterLimit={BIO_LENGTH.max}
+            multiline
+          />
+        )}
+      </ScrollTargetField>
     </>
   );
 }

@@ -10,7 +10,7 @@ export function VerificationPrompt({ verification, onVerify }) {
   const styles = useStyles();
 
   if (verification === 'pending') {
-    return <Notice icon="clock-outline" title={t('title')} message={t('message')} />;
+    return <Notice tone="accent" icon="clock-outline" title={t('title')} message={t('message')} />;
   }
   return (
     <View style={styles.card}>

@@ -12,6 +12,8 @@ import {
   useRefreshControl,
 } from '../../../components';
 import { ROUTES } from '../../../routes/names';
+import { useAvailability } from '../../availability/queries';
+import { SubscriptionRow } from '../../billing/components/SubscriptionRow';
 import { OwnProfileSummary } from '../components/OwnProfileSummary';
 import { VerificationPrompt } from '../components/VerificationPrompt';
 import { useRefetchOwnProfile } from '../ownProfileQueries';
@@ -19,6 +21,7 @@ import { useRefetchOwnProfile } from '../ownProfileQueries';
 export function OwnProfileScreen({ navigation }) {
   const { t } = useTranslation('profile');
   const { id: userId, profile } = useCurrentUser();
+  const { data: availableDays } = useAvailability();
   const refreshControl = useRefreshControl(useRefetchOwnProfile());
   const openSettings = () => navigation.navigate(ROUTES.ACCOUNT_SETTINGS);
   const openVerification = () => navigation.navigate(ROUTES.VERIFICATION);
@@ -45,6 +48,7 @@ export function OwnProfileScreen({ navigation }) {
       )}
       {profile.visibility === 'paused' && (
         <Notice
+          tone="warning"
           icon="eye-off-outline"
           title={t('own.paused.title')}
           message={t('own.paused.message')}
@@ -57,6 +61,7 @@ export function OwnProfileScreen({ navigation }) {
         <ListRow
           icon="calendar-month-outline"
           title={t('own.availability')}
+          value={availableDays && t('own.dayCount', { count: availableDays.length })}
           onPress={() => navigation.navigate(ROUTES.CALENDAR)}
         />
         <ListRow
@@ -65,6 +70,9 @@ export function OwnProfileScreen({ navigation }) {
           value={t(`own.verificationStates.${profile.verification}`)}
           onPress={openVerification}
         />
+        {profile.gender === 'man' && (
+          <SubscriptionRow onPress={() => navigation.navigate(ROUTES.PLANS)} />
+        )}
       </ListSection>
     </Screen>
   );

@@ -6,15 +6,13 @@ import { useCurrentUser } from '../../../api/useCurrentUser';
 import { Button, FormScreen, Header, SectionTitle, showToast } from '../../../components';
 import { UnsavedChangesGuard } from '../../../routes/UnsavedChangesGuard';
 import { spacing } from '../../../theme';
-import { PhotoGrid } from '../../photos/components/PhotoGrid';
 import { usePhotoUploads } from '../../photos/usePhotoUploads';
 import { BasicFields } from '../components/BasicFields';
-import { ChoiceField } from '../components/ChoiceField';
 import { GolfFields } from '../components/GolfFields';
 import { PurposeFields } from '../components/PurposeFields';
 import { buildFormValues } from '../formValues';
 import { useProfileForm } from '../useProfileForm';
-import { PHOTO_LIMIT } from '../validation';
+import { PhotosField } from './PhotosField';
 
 export function ProfileEditorScreen({ navigation }) {
   const { t } = useTranslation('profile');
@@ -45,17 +43,7 @@ export function ProfileEditorScreen({ navigation }) {
       }
     >
       <SectionTitle title={t('editor.sections.photos')} style={styles.sectionTitle} />
-      <ChoiceField name="photoKeys" {...fieldProps}>
-        {({ error }) => (
-          <PhotoGrid
-            uploads={uploads}
-            limit={PHOTO_LIMIT}
-            error={error}
-            hint={t('fields.photosHint')}
-            hasMainPhoto
-          />
-        )}
-      </ChoiceField>
+      <PhotosField {...fieldProps} uploads={uploads} />
       <SectionTitle title={t('editor.sections.purposes')} style={styles.sectionTitle} />
       <PurposeFields {...fieldProps} />
       <SectionTitle title={t('editor.sections.golf')} style={styles.sectionTitle} />

@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../../api/useCurrentUser';
 import { Button, FormScreen, PageIntro } from '../../../components';
 import { useSignOut } from '../../auth/queries';
-import { PhotoGrid } from '../../photos/components/PhotoGrid';
 import { usePhotoUploads } from '../../photos/usePhotoUploads';
 import { BasicFields } from '../components/BasicFields';
-import { ChoiceField } from '../components/ChoiceField';
 import { GolfFields } from '../components/GolfFields';
 import { PurposeFields } from '../components/PurposeFields';
 import { SetupHeader } from '../components/SetupHeader';
@@ -16,7 +14,7 @@ import { useSetupDraftStore } from '../store';
 import { useDraftPersistence } from '../useDraftPersistence';
 import { useProfileForm } from '../useProfileForm';
 import { useSetupSteps } from '../useSetupSteps';
-import { PHOTO_LIMIT } from '../validation';
+import { PhotosField } from './PhotosField';
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation('profile');
@@ -70,20 +68,7 @@ export function ProfileSetupScreen() {
       {stepName === 'basics' && <BasicFields {...fieldProps} />}
       {stepName === 'golf' && <GolfFields {...fieldProps} />}
       {stepName === 'purposes' && <PurposeFields {...fieldProps} />}
-      {stepName === 'photos' && (
-        <ChoiceField name="photoKeys" {...fieldProps}>
-          {({ error }) => (
-            <PhotoGrid
-              uploads={uploads}
-              limit={PHOTO_LIMIT}
-              error={error}
-              hint={t('fields.photosHint')}
-              hasMainPhoto
-              hasAllSlots
-            />
-          )}
-        </ChoiceField>
-      )}
+      {stepName === 'photos' && <PhotosField {...fieldProps} uploads={uploads} />}
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice, Tag } from '../../../components';
+import { Icon, Tag, Text } from '../../../components';
 import { spacing } from '../../../theme';
 
 const DOCUMENT_ICONS = {
@@ -27,7 +27,12 @@ export function DocumentGuide() {
           />
         ))}
       </View>
-      <Notice tone="warning" icon="cancel" message={t('document.myNumberWarning')} />
+      <View style={styles.warning}>
+        <Icon name="alert-outline" size={20} color="danger" />
+        <Text variant="small" weight="medium" color="danger" style={styles.warningText}>
+          {t('document.myNumberWarning')}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -35,4 +40,6 @@ export function DocumentGuide() {
 const styles = StyleSheet.create({
   guide: { gap: spacing.sm },
   documents: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  warning: { flexDirection: 'row', gap: 6 },
+  warningText: { flex: 1 },
 });

@@ -11,7 +11,7 @@ export function RejectionNotice({ reason, onEditProfile }) {
 
   return (
     <Notice
-      tone="danger"
+      tone="warning"
       title={t('rejected.title')}
       message={t(`rejected.reasons.${reason}`, { supportEmail })}
       actionLabel={t('profile:editor.title')}

@@ -45,13 +45,10 @@ export function VerificationScreen({ navigation }) {
     );
   }
   return (
-    <Screen
-      isScrollable
-      header={header}
-      footer={<Button label={t('common:actions.done')} onPress={navigation.goBack} />}
-    >
+    <Screen isScrollable header={header}>
       <ReviewStatus status={status} gender={profile.gender} />
       <RetentionNote />
+      <Button label={t('common:actions.done')} onPress={navigation.goBack} />
     </Screen>
   );
 }

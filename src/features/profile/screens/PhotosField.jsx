@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { PhotoGrid } from '../../photos/components/PhotoGrid';
+import { ScrollTargetField } from '../components/ScrollTargetField';
+
+const PHOTO_LIMIT = 6;
+
+export function PhotosField({ control, scrollRef, uploads }) {
+  const { t } = useTranslation('profile');
+
+  return (
+    <ScrollTargetField control={control} name="photoKeys" scrollRef={scrollRef}>
+      {({ error }) => (
+        <PhotoGrid
+          uploads={uploads}
+          limit={PHOTO_LIMIT}
+          error={error}
+          hint={t('fields.photosHint')}
+          hasMainPhoto
+          hasAllSlots
+        />
+      )}
+    </ScrollTargetField>
+  );
+}
