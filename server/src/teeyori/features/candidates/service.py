@@ -5,22 +5,25 @@ score = 3 x overlapping days + affinity, where affinity = 2 for the same prefect
 The nearest group is the prefectures and skill levels with the highest affinity that the filters
 permit. It is a short index range, so it is ranked first. If it fills the result, any other
 candidate, whose affinity is lower, can enter only with more overlapping days than the result's
-last row. The second pass skips everyone who has not even marked that many days.
+last row. With that minimum, the second pass rejects most members without scoring them.
 """
 
+from collections.abc import Mapping
 from dataclasses import replace
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
 from teeyori.core.clock import get_japan_day
+from teeyori.features.availability.masks import build_slot_masks
 from teeyori.features.availability.rules import get_last_overlap_day
 from teeyori.features.availability.service import load_slots_by_day
 from teeyori.features.candidates.parameters import RankingParameters, build_ranking_parameters
 from teeyori.features.candidates.rules import SKILL_INDEXES, validate_query
 from teeyori.features.candidates.schemas import CandidateQuery
 from teeyori.features.candidates.statement import RANKING_STATEMENT
+from teeyori.models.availability import Slot
 from teeyori.models.profiles import Profile
 
 
@@ -36,7 +39,7 @@ def rank_candidates(
 
     rows = list(session.execute(RANKING_STATEMENT, vars(narrow_to_nearest_group(parameters))))
     if len(rows) == query.limit:
-        parameters = replace(parameters, min_overlap_count=rows[-1].overlap_count + 1)
+        parameters = require_overlap(parameters, viewer_slots, rows[-1].overlap_count + 1)
     if parameters.min_overlap_count <= len(viewer_slots):
         rows += session.execute(RANKING_STATEMENT, vars(parameters))
 
@@ -53,3 +56,16 @@ def narrow_to_nearest_group(parameters: RankingParameters) -> RankingParameters:
     if parameters.viewer_prefecture in parameters.prefectures:
         parameters = replace(parameters, prefectures=[parameters.viewer_prefecture])
     return replace(parameters, skill_levels=nearest_levels)
+
+
+def require_overlap(
+    parameters: RankingParameters, viewer_slots: Mapping[date, Slot], min_overlap_count: int
+) -> RankingParameters:
+    parameters = replace(parameters, min_overlap_count=min_overlap_count)
+    if parameters.has_day_filter:
+        return parameters
+    # Sharing k of n days implies sharing one of any n - k + 1 of them, which the day filter tests
+    # far faster than counting. Weekdays come first, because fewer members mark them.
+    days = sorted(viewer_slots, key=date.weekday)[: len(viewer_slots) - min_overlap_count + 1]
+    am_mask, pm_mask = build_slot_masks({day: viewer_slots[day] for day in days})
+    return replace(parameters, has_day_filter=True, day_am_mask=am_mask, day_pm_mask=pm_mask)
