@@ -1,0 +1,86 @@
+import { InfiniteQueryObserver } from '@tanstack/react-query';
+
+import { queryClient } from '../../api/queryClient';
+import { fakeApi } from '../../testing';
+import { addToHistory, buildHistoryOptions } from './messageHistory';
+import { serveConversation, storeNumberedMessages } from './testing';
+
+const MESSAGES_ROUTE = 'GET /matches/:matchId/messages';
+
+async function observeHistory(storedMessageCount) {
+  const server = serveConversation();
+  storeNumberedMessages(server, storedMessageCount);
+  const observer = new InfiniteQueryObserver(queryClient, buildHistoryOptions(server.match.id));
+  observer.subscribe(() => {});
+  await observer.refetch();
+  return { server, observer, getMessages: () => observer.getCurrentResult().data };
+}
+
+async function loadAllPages(observer) {
+  while (observer.getCurrentResult().hasNextPage) {
+    await observer.fetchNextPage();
+  }
+}
+
+test('pages through the whole history, oldest message first', async () => {
+  const { server, observer, getMessages } = await observeHistory(130);
+
+  await loadAllPages(observer);
+
+  expect(getMessages()).toEqual(server.messages);
+});
+
+test('a catch-up requests only the messages after the cached ones', async () => {
+  const { server, observer, getMessages } = await observeHistory(130);
+  await loadAllPages(observer);
+  storeNumberedMessages(server, 2);
+  const earlierRequestCount = fakeApi.getRequests(MESSAGES_ROUTE).length;
+
+  await observer.refetch();
+
+  expect(fakeApi.getRequests(MESSAGES_ROUTE).slice(earlierRequestCount)).toMatchObject([
+    { query: { afterSequence: 130 } },
+  ]);
+  expect(getMessages()).toEqual(server.messages);
+});
+
+test.each([50, 51, 100, 121])(
+  'missing %i messages leaves no gap or repeat',
+  async (missedCount) => {
+    const { server, observer, getMessages } = await observeHistory(70);
+    await loadAllPages(observer);
+    storeNumberedMessages(server, missedCount);
+
+    await observer.refetch();
+    await loadAllPages(observer);
+
+    expect(getMessages()).toEqual(server.messages);
+  },
+);
+
+test('adds a repeated message once', async () => {
+  const { server, getMessages } = await observeHistory(1);
+  const message = server.storeMessage();
+
+  await Promise.all([addToHistory(message), addToHistory(message)]);
+
+  expect(getMessages()).toEqual(server.messages);
+});
+
+test('a gap before a new message causes a catch-up', async () => {
+  const { server, getMessages } = await observeHistory(1);
+  storeNumberedMessages(server, 3);
+
+  await addToHistory(server.messages.at(-1));
+
+  expect(getMessages()).toEqual(server.messages);
+});
+
+test('keeps a message that arrives while an older page loads', async () => {
+  const { server, observer, getMessages } = await observeHistory(70);
+  const olderPage = observer.fetchNextPage();
+
+  await Promise.all([addToHistory(server.storeMessage()), olderPage]);
+
+  expect(getMessages()).toEqual(server.messages);
+});
