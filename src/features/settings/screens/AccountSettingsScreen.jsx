@@ -8,6 +8,7 @@ import { useLanguageStore } from '../../../i18n';
 import { ROUTES } from '../../../routes/names';
 import { spacing } from '../../../theme';
 import { useSignOut } from '../../auth/queries';
+import { SubscriptionRow } from '../../billing/components/SubscriptionRow';
 import { useUnsentMessageCount } from '../../chat/queries';
 import { AccountDeletionSheet } from '../components/AccountDeletionSheet';
 import { AccountSummary } from '../components/AccountSummary';
@@ -48,6 +49,7 @@ export function AccountSettingsScreen({ navigation }) {
           value={t(`profile:own.verificationStates.${profile.verification}`)}
           onPress={() => navigation.navigate(ROUTES.VERIFICATION)}
         />
+        {canSubscribe && <SubscriptionRow onPress={openPlans} />}
       </ListCard>
       <ListCard title={t('groups.safety')}>
         <ListRow
