@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, IconTile, Skeleton, SkeletonGroup, Text } from '../../../components';
+import { Button, IconTile, Text } from '../../../components';
 import { getErrorMessage } from '../../../i18n';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { useRound } from '../queries';
@@ -9,6 +9,7 @@ import { getRoundStatus } from '../status';
 import { AcceptedRoundActions } from './AcceptedRoundActions';
 import { InviteeActions } from './InviteeActions';
 import { ProposerActions } from './ProposerActions';
+import { RoundSkeleton } from './RoundSkeleton';
 import { RoundSummary } from './RoundSummary';
 
 /** The invitation `roundId` in the conversation of `match`, with the actions that its state allows. */
@@ -38,7 +39,7 @@ function CardContent({ roundId, match }) {
       </>
     );
   }
-  return <CardSkeleton />;
+  return <RoundSkeleton />;
 }
 
 function LoadedRound({ round, match }) {
@@ -87,21 +88,6 @@ function CardMessage({ icon, title, message }) {
   );
 }
 
-function CardSkeleton() {
-  const styles = useStyles();
-
-  return (
-    <SkeletonGroup style={styles.row}>
-      <Skeleton width={52} height={58} radius={radii.tile} />
-      <View style={styles.skeletonLines}>
-        <Skeleton width="45%" height={10} />
-        <Skeleton width="90%" height={16} />
-        <Skeleton width="70%" height={12} />
-      </View>
-    </SkeletonGroup>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     gap: spacing.md,
@@ -112,5 +98,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   row: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1 },
-  skeletonLines: { flex: 1, justifyContent: 'space-around' },
 }));

@@ -105,7 +105,7 @@ test('shows an error under each missing field', async () => {
 
   await pressButton(user, 'Send invitation');
 
-  expect(await screen.findByText('Choose the day of the round.')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose a day.')).toBeOnTheScreen();
   expect(screen.getByText('Choose a tee time.')).toBeOnTheScreen();
   expect(screen.getByText('Enter where you’ll play.')).toBeOnTheScreen();
 });
