@@ -1,3 +1,4 @@
+import { PushRegistration } from './features/notifications/components/PushRegistration';
 import { RootNavigator } from './navigation/RootNavigator';
 import { AppProviders } from './shell/AppProviders';
 
@@ -6,6 +7,7 @@ export function App({ platform }) {
   return (
     <AppProviders platform={platform}>
       <RootNavigator />
+      <PushRegistration />
     </AppProviders>
   );
 }

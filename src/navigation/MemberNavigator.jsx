@@ -7,10 +7,12 @@ import { PlansScreen } from '../features/billing/screens/PlansScreen';
 import { MatchSheetHost } from '../features/chat/components/MatchSheetHost';
 import { useChatEvents } from '../features/chat/events';
 import { ConversationScreen } from '../features/chat/screens/ConversationScreen';
+import { useMatchSheetStore } from '../features/chat/store';
 import { ComposePostScreen } from '../features/feed/screens/ComposePostScreen';
 import { MemberPostsScreen } from '../features/feed/screens/MemberPostsScreen';
 import { useLikeEvents } from '../features/likes/events';
 import { NotificationHost } from '../features/notifications/components/NotificationHost';
+import { PermissionPromptHost } from '../features/notifications/components/PermissionPromptHost';
 import { NotificationPreferencesScreen } from '../features/notifications/screens/NotificationPreferencesScreen';
 import { ProfileDetailScreen } from '../features/profile/screens/ProfileDetailScreen';
 import { ProfileEditorScreen } from '../features/profile/screens/ProfileEditorScreen';
@@ -35,6 +37,18 @@ function MemberEvents() {
   useBillingEvents();
 
   return null;
+}
+
+function MemberOverlays() {
+  const dismissedMatchIds = useMatchSheetStore((state) => state.dismissedMatchIds);
+
+  return (
+    <>
+      <MatchSheetHost />
+      <PermissionPromptHost dismissedMatchIds={dismissedMatchIds} />
+      <NotificationHost />
+    </>
+  );
 }
 
 export function MemberNavigator() {
@@ -64,8 +78,7 @@ export function MemberNavigator() {
         <Stack.Screen name={ROUTES.VERIFICATION} component={VerificationScreen} />
       </Stack.Navigator>
       <MemberEvents />
-      <MatchSheetHost />
-      <NotificationHost />
+      <MemberOverlays />
     </NavigationRoot>
   );
 }

@@ -145,7 +145,10 @@
  * @property {string} currency ISO 4217 code.
  */
 
-/** @typedef {{type: 'payment_success' | 'cancel' | 'period_end' | 'failed_renewal'}} BillingEvent */
+/**
+ * @typedef {object} BillingEvent
+ * @property {'payment_succeeded' | 'canceled' | 'period_ended' | 'renewal_failed'} type
+ */
 
 /**
  * The asynchronous methods reject when the store is unavailable. An event only triggers a refetch:
@@ -163,7 +166,8 @@
  * @property {boolean} isAvailable False without a push service: do not ask for permission then.
  * @property {() => Promise<boolean>} requestPermission Resolves to whether it is granted.
  * @property {() => Promise<string | null>} getToken Null without permission.
- * @property {(listener: (message: NotificationMessage) => void) => Unsubscribe} onMessage
+ * @property {(listener: (message: NotificationMessage) => void) => Unsubscribe} onMessage Reports
+ *   the messages that the system has not displayed. The app presents them.
  */
 
 export {};

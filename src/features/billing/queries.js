@@ -42,7 +42,6 @@ export function usePurchase() {
   const { billing, haptics } = usePlatform();
   const mutation = useMutation({
     mutationFn: (plan) => billing.purchase(plan).catch(throwBillingError),
-    onSuccess: () => reloadQueries(queryKeys.subscription),
   });
   const isPaid = mutation.data === 'purchased';
   const { data: subscription } = useQuery({
