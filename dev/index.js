@@ -4,7 +4,7 @@ import { AppRegistry, NativeModules } from 'react-native';
 import appConfig from '../app.json';
 import { App } from '../src/App';
 import { createNativePlatform } from '../src/platform/native';
-import { unavailableBilling, unavailablePush } from '../src/platform/unavailableServices';
+import { createPhoneServices } from './fakes/phoneServices';
 
 const API_PORT = 8000;
 
@@ -14,8 +14,7 @@ const apiUrl = `http://${metroHostname}:${API_PORT}`;
 
 const platform = {
   ...createNativePlatform({ ...appConfig, apiUrl, sentryDsn: null }),
-  billing: unavailableBilling,
-  push: unavailablePush,
+  ...createPhoneServices(),
 };
 
 AppRegistry.registerComponent(appConfig.name, () => () => createElement(App, { platform }));

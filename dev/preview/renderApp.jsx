@@ -3,10 +3,12 @@ import { i18n } from '../../src/i18n';
 import { HAS_LAUNCHED_KEY } from '../../src/store/sessionPersistence';
 import { endSession, startSession } from '../../src/store/sessionStore';
 import { appStorage } from '../../src/store/storage';
+import { signInChannel } from './commandChannels';
 import { previewPlatform } from './platform';
+import { simulateAppState } from './platform/appState';
 import { bindBackButton } from './platform/backButton';
 import { failRequestsWhileOffline } from './platform/networkStatus';
-import { signInChannel } from './signInChannel';
+import { bindPanelCommands } from './platform/services';
 import { SystemOverlay } from './system/SystemOverlay';
 
 async function switchMember({ data: tokens }) {
@@ -17,7 +19,9 @@ async function switchMember({ data: tokens }) {
 /** @param {import('react-dom/client').Root} root */
 export async function renderApp(root) {
   bindBackButton();
+  bindPanelCommands();
   failRequestsWhileOffline();
+  simulateAppState();
   signInChannel.addEventListener('message', switchMember);
   // The browser chooses between Japanese and Chinese glyphs by the document's language.
   i18n.on('languageChanged', (language) => document.documentElement.setAttribute('lang', language));

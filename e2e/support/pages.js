@@ -1,5 +1,5 @@
 import { SCREEN_SIZES } from '../../dev/preview/screenSizes';
-import { TOKENS_KEY } from '../../dev/preview/storageKeys';
+import { DEVICE_SETTINGS_KEY, TOKENS_KEY } from '../../dev/preview/storageKeys';
 
 const LOCALES = { en: 'en-US', ja: 'ja-JP' };
 const CONSOLE_TOKENS_KEY = 'tokens';
@@ -22,13 +22,27 @@ export function collectErrors(context, errors) {
   });
 }
 
-/** `beforeLaunch` receives the blank page, so that it can intercept the app's first requests. */
+/**
+ * `beforeLaunch` receives the blank page, so that it can intercept the app's first requests. With
+ * the default `deviceSettings`, notifications are already allowed, so no prompt follows a like.
+ */
 export async function openAppPage(
   createContext,
-  { url, tokens, language, screenSize, beforeLaunch, ...contextOptions },
+  {
+    url,
+    tokens,
+    language,
+    screenSize,
+    beforeLaunch,
+    deviceSettings = { isNotificationPermissionRequested: true },
+    ...contextOptions
+  },
 ) {
   const { insets, ...viewport } = SCREEN_SIZES[screenSize];
-  const localStorage = tokens ? [{ name: TOKENS_KEY, value: JSON.stringify(tokens) }] : [];
+  const localStorage = [
+    { name: DEVICE_SETTINGS_KEY, value: JSON.stringify({ state: deviceSettings }) },
+    ...(tokens ? [{ name: TOKENS_KEY, value: JSON.stringify(tokens) }] : []),
+  ];
   const context = await createContext({
     viewport,
     isMobile: true,

@@ -1,7 +1,15 @@
 import threading
 from collections import defaultdict
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from teeyori.adapters.push import PushMessage
+from teeyori.core.errors import NotFoundError
+from teeyori.features.notifications.push_text import build_push_message
+from teeyori.features.notifications.schemas import Notification, NotificationEvent
+from teeyori.models.notifications import NotificationType, PushToken
 
 
 class FakePushSender:
@@ -18,3 +26,20 @@ class FakePushSender:
     def pop_messages(self, token: str) -> list[PushMessage]:
         with self._lock:
             return self._messages_by_token.pop(token, [])
+
+
+def build_test_messages(session: Session, user_id: UUID) -> list[PushMessage]:
+    """Return the notification of a fictional like for each push token of `user_id`."""
+    push_tokens = session.scalars(select(PushToken).filter_by(user_id=user_id)).all()
+    if not push_tokens:
+        raise NotFoundError("push_token_not_found", f"user {user_id} has no push token")
+    notification = Notification(
+        id=uuid4(),
+        type=NotificationType.LIKE,
+        event=NotificationEvent.LIKE,
+        recipient_id=user_id,
+        actor_id=None,
+        actor_nickname="Test Golfer",
+        match_id=None,
+    )
+    return [build_push_message(notification, push_token) for push_token in push_tokens]

@@ -1,11 +1,15 @@
 """Routes that the preview's panel, the app's fakes and the browser tests call."""
 
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
 from dev.logins import TEST_LOGINS, TestLogin
 from dev.mail_sink import MailSink, ReceivedMail
-from dev.push import FakePushSender
+from dev.push import FakePushSender, build_test_messages
 from teeyori.adapters.push import PushMessage
+from teeyori.core.dependencies import AppContext
+from teeyori.features.auth.dependencies import CurrentUser
 
 
 def create_development_router(mail_sink: MailSink, push_sender: FakePushSender) -> APIRouter:
@@ -24,5 +28,11 @@ def create_development_router(mail_sink: MailSink, push_sender: FakePushSender) 
     @router.get("/push/{token}")
     async def pop_push_messages(token: str) -> list[PushMessage]:
         return push_sender.pop_messages(token)
+
+    @router.post("/push/test-messages", status_code=HTTPStatus.NO_CONTENT)
+    def send_test_messages(current_user: CurrentUser, context: AppContext) -> None:
+        with context.database.begin_read() as session:
+            for message in build_test_messages(session, current_user.id):
+                push_sender.enqueue(message)
 
     return router

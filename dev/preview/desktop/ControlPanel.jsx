@@ -3,6 +3,7 @@ import { SettingSegments } from '../controls/SettingSegments';
 import { SettingSwitch } from '../controls/SettingSwitch';
 import logoUrl from '../logo.svg';
 import { LastMailedCode } from './LastMailedCode';
+import { BillingControls, PushControls } from './ServiceControls';
 import { TestLogins } from './TestLogins';
 
 function PanelSection({ title, children }) {
@@ -31,6 +32,9 @@ export function ControlPanel() {
         <PanelSection title="Test logins">
           <TestLogins />
         </PanelSection>
+        <PanelSection title="Billing">
+          <BillingControls />
+        </PanelSection>
       </div>
       <div className="panel-column">
         <PanelSection title="Last mailed code">
@@ -56,6 +60,9 @@ export function ControlPanel() {
         </PanelSection>
         <PanelSection title="Permissions">
           <PermissionSwitches />
+        </PanelSection>
+        <PanelSection title="Push">
+          <PushControls />
         </PanelSection>
       </div>
     </div>

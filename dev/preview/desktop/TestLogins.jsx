@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import axios from 'axios';
 
-import { signInChannel } from '../signInChannel';
+import { signInChannel } from '../commandChannels';
 
 async function fetchLogins() {
   return (await axios.get('/dev/logins')).data;

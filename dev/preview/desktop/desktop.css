@@ -107,6 +107,17 @@
   }
 }
 
+.panel-commands {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(120px, 1fr));
+  gap: 8px;
+  margin: 4px 0;
+
+  .panel-button {
+    padding-inline: 0;
+  }
+}
+
 .login {
   display: grid;
   grid-template-columns: 36px 1fr;

@@ -1,5 +1,4 @@
 import { supportEmail, version } from '../../../app.json';
-import { unavailableBilling, unavailablePush } from '../../../src/platform/unavailableServices';
 import { useDeviceSettings } from '../deviceSettings';
 import { useSystemStore } from '../system/systemStore';
 import { CachedImage } from './CachedImage';
@@ -8,6 +7,7 @@ import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
 import { localNotifications } from './localNotifications';
 import { networkStatus } from './networkStatus';
+import { billing, push } from './services';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
@@ -26,6 +26,6 @@ export const previewPlatform = {
   getDeviceLanguages: () => [useDeviceSettings.getState().language],
   haptics: { triggerFeedback: () => {} },
   sharing,
-  billing: unavailableBilling,
-  push: unavailablePush,
+  billing,
+  push,
 };

@@ -6,8 +6,8 @@ function showDialog(dialog) {
   dialog?.showModal();
 }
 
-/** A modal sheet of the simulated operating system. Done calls `onConfirm`, and then `onClose`. */
-export function SystemSheet({ title, onConfirm, onClose, children }) {
+/** A modal sheet of the simulated operating system. Its button calls `onConfirm`, then `onClose`. */
+export function SystemSheet({ title, confirmLabel = 'Done', onConfirm, onClose, children }) {
   return createPortal(
     <dialog
       className="system-sheet"
@@ -19,7 +19,7 @@ export function SystemSheet({ title, onConfirm, onClose, children }) {
       <form method="dialog" onSubmit={onConfirm}>
         <h2>{title}</h2>
         {children}
-        <button type="submit">Done</button>
+        <button type="submit">{confirmLabel}</button>
       </form>
     </dialog>,
     document.body,

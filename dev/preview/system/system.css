@@ -21,6 +21,25 @@
     sans-serif;
 }
 
+.system-lock-screen {
+  position: fixed;
+  inset: 0;
+  display: grid;
+  place-content: center;
+  width: 100%;
+  border: 0;
+  background: linear-gradient(light-dark(#ffd9e0, #3a1d26), light-dark(#dfc8f0, #22102e));
+  color: inherit;
+  font: inherit;
+  cursor: pointer;
+
+  time {
+    font:
+      88px Figtree-SemiBold,
+      sans-serif;
+  }
+}
+
 .system-notification {
   position: fixed;
   inset: 52px 8px auto;

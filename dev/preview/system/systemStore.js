@@ -6,5 +6,7 @@ export const useSystemStore = create(() => ({
   notification: null,
   /** @type {string | null} */
   sharedText: null,
+  /** @type {{description: string, resolve: (isConfirmed: boolean) => void} | null} */
+  payment: null,
   isSettingsOpen: false,
 }));
