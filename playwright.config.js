@@ -1,7 +1,11 @@
 const { defineConfig } = require('@playwright/test');
 const which = require('which');
 
-const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
+// The headless shell comes first because it renders no browser UI for each context.
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  which.sync('chromium-headless-shell', { nothrow: true }) ??
+  which.sync('chromium', { nothrow: true });
 if (!executablePath) {
   throw new Error('chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
 }
