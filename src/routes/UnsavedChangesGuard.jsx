@@ -5,13 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../components';
 
 /** Asks before any back action closes the focused screen while `hasChanges` is true. */
-export function UnsavedChangesGuard({ hasChanges }) {
+export function UnsavedChangesGuard({ hasChanges, onDiscard }) {
   const { t } = useTranslation('shell');
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const [preventedAction, setPreventedAction] = useState(null);
 
   usePreventRemove(hasChanges && isFocused, ({ data }) => setPreventedAction(data.action));
+
+  function discardChanges() {
+    onDiscard?.();
+    navigation.dispatch(preventedAction);
+  }
 
   return (
     <ConfirmationSheet
@@ -21,7 +26,7 @@ export function UnsavedChangesGuard({ hasChanges }) {
       message={t('unsavedChanges.message')}
       confirmLabel={t('unsavedChanges.discard')}
       cancelLabel={t('unsavedChanges.keep')}
-      onConfirm={() => navigation.dispatch(preventedAction)}
+      onConfirm={discardChanges}
       isDestructive
     />
   );

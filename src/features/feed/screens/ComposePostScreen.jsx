@@ -1,5 +1,85 @@
-import { Screen } from '../../../components';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-export function ComposePostScreen() {
-  return <Screen />;
+import { useFormSubmit } from '../../../api/useFormSubmit';
+import {
+  Button,
+  FormScreen,
+  FormTextField,
+  Header,
+  IconButton,
+  showToast,
+} from '../../../components';
+import { UnsavedChangesGuard } from '../../../routes/UnsavedChangesGuard';
+import { useDraftPersistence } from '../../../store/useDraftPersistence';
+import { getTextLength } from '../../../utils/text';
+import { PhotoGrid } from '../../photos/components/PhotoGrid';
+import { usePhotoUploads } from '../../photos/usePhotoUploads';
+import { useCreatePost } from '../queries';
+import { clearPostDraft, usePostDraftStore } from '../store';
+import { CAPTION_LIMIT, captionSchema } from '../validation';
+
+const IMAGE_LIMIT = 4;
+
+export function ComposePostScreen({ navigation }) {
+  const { t } = useTranslation('feed');
+  const draft = usePostDraftStore.getState();
+  const form = useForm({ defaultValues: draft.values, resolver: yupResolver(captionSchema) });
+  const uploads = usePhotoUploads({ uploadType: 'post', initialPhotos: draft.photos });
+  const caption = useWatch({ control: form.control, name: 'caption' });
+  const { mutateAsync: createPost, isSuccess: isPublished } = useCreatePost();
+  const submitForm = useFormSubmit(form, (values) =>
+    createPost({ ...values, imageKeys: uploads.photos.map(({ key }) => key) }),
+  );
+  const hasContent = uploads.photos.length > 0 || getTextLength(caption) > 0;
+
+  useDraftPersistence(usePostDraftStore, form, uploads.photos);
+
+  // An effect, because the guard must render without changes before the screen can close.
+  useEffect(() => {
+    if (isPublished) {
+      showToast(t('compose.success'), { tone: 'success' });
+      navigation.goBack();
+    }
+  }, [isPublished, navigation, t]);
+
+  const closeButton = (
+    <IconButton
+      icon="close"
+      label={t('common:actions.close')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+  const publishButton = (
+    <Button
+      isCompact
+      label={t('compose.action')}
+      isDisabled={!uploads.isComplete}
+      onPress={submitForm}
+    />
+  );
+
+  return (
+    <FormScreen
+      header={<Header title={t('compose.title')} left={closeButton} right={publishButton} />}
+    >
+      <PhotoGrid
+        uploads={uploads}
+        limit={IMAGE_LIMIT}
+        hint={t('compose.photosHint', { limit: IMAGE_LIMIT })}
+      />
+      <FormTextField
+        multiline
+        control={form.control}
+        name="caption"
+        label={t('compose.caption')}
+        placeholder={t('compose.captionPlaceholder')}
+        hint={t('compose.captionHint')}
+        characterLimit={CAPTION_LIMIT}
+      />
+      <UnsavedChangesGuard hasChanges={hasContent && !isPublished} onDiscard={clearPostDraft} />
+    </FormScreen>
+  );
 }

@@ -1,0 +1,94 @@
+import {
+  captureScreen,
+  expect,
+  failRoute,
+  getImagePath,
+  goOffline,
+  holdRoute,
+  test,
+} from '../support';
+import { findPostButton, openFeed, publishPost } from '../support/feed';
+import { addLibraryPhotos } from '../support/profileForms';
+
+test('posts and composing', { tag: '@main' }, async ({ accounts, openApp, t }) => {
+  const page = await openApp(await accounts.signInTestLogin('Kenta'));
+  await openFeed(page, t);
+  await expect(page.getByRole('article').first()).toBeVisible();
+  await captureScreen(page, 'posts');
+
+  await findPostButton(page, t).click();
+  const captionField = page.getByRole('textbox', { name: t('feed:compose.caption') });
+  await expect(captionField).toBeVisible();
+  await captureScreen(page, 'compose-empty');
+
+  const releaseUploads = await holdRoute(page, 'POST /media');
+  const imagePaths = ['scene-cherry-blossom-hole', 'scene-clubhouse-lunch'].map(getImagePath);
+  await addLibraryPhotos(page, t, t('photos:grid.add'), ...imagePaths);
+  await captionField.fill('Front nine in 46, then katsu curry.');
+  await captureScreen(page, 'compose-uploading');
+
+  releaseUploads();
+  await captionField.fill('あ'.repeat(301));
+  await findPostButton(page, t).click();
+  await expect(page.getByText(t('feed:compose.captionTooLong', { limit: 300 }))).toBeVisible();
+  await captureScreen(page, 'compose-too-long');
+});
+
+test('loading, error, empty and locked', async ({ createMember, openApp, t }) => {
+  const page = await openApp(await createMember({ verification: 'none' }));
+  const restoreRoute = await failRoute(page, 'GET /posts');
+  const releaseRoute = await holdRoute(page, 'GET /posts');
+  await openFeed(page, t);
+  await expect(findPostButton(page, t)).toBeVisible();
+  await captureScreen(page, 'loading');
+
+  releaseRoute();
+  await expect(page.getByText(t('common:errorState.title'))).toBeVisible();
+  await captureScreen(page, 'error');
+
+  restoreRoute();
+  await page.getByRole('button', { name: t('common:actions.retry') }).click();
+  await expect(page.getByText(t('feed:empty.title'))).toBeVisible();
+  await captureScreen(page, 'empty');
+
+  await findPostButton(page, t).click();
+  await expect(page.getByRole('heading', { name: t('feed:verifyToPost.title') })).toBeVisible();
+  await captureScreen(page, 'locked');
+});
+
+test('removed post with the longest text', async ({ createMember, moderator, openApp, t }) => {
+  const author = await createMember({ nickname: 'あ'.repeat(20) });
+  const post = await publishPost(author, 'あ'.repeat(300));
+  const reporter = await createMember({ verification: 'none' });
+  await reporter.api.post('/reports', {
+    targetUserId: author.userId,
+    postId: post.id,
+    reason: 'inappropriate',
+  });
+  const [report] = (await moderator.api.get('/moderation/reports')).items;
+  await moderator.api.post(`/moderation/reports/${report.id}/resolve`, { action: 'remove_post' });
+  const page = await openApp(author);
+  await page.getByRole('tab', { name: t('profile:own.title') }).click();
+  const postTile = page.getByRole('button', { name: t('feed:member.openPost') });
+  await postTile.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'removed-tile');
+
+  await postTile.click();
+  await expect(page.getByText(t('feed:post.removedMessage'))).toBeVisible();
+  await captureScreen(page, 'member-posts-removed');
+
+  await page.getByRole('button', { name: t('feed:post.delete') }).click();
+  await expect(page.getByRole('heading', { name: t('feed:deletion.title') })).toBeVisible();
+  await captureScreen(page, 'deletion');
+});
+
+test('offline', async ({ accounts, openApp, t }) => {
+  const page = await openApp(await accounts.signInTestLogin('Misaki'));
+  await openFeed(page, t);
+  await expect(page.getByRole('article').first()).toBeVisible();
+
+  await goOffline(page);
+
+  await expect(page.getByText(t('common:offline'), { exact: true })).toBeVisible();
+  await captureScreen(page, 'offline');
+});
