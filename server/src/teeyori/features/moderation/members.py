@@ -43,7 +43,9 @@ def find_user_ids(
     return load_page(
         session,
         select(Profile.user_id).where(
-            Profile.search_key.between(prefix, prefix + LAST_CODE_POINT), IS_PROFILE_REVIEWABLE
+            Profile.search_key >= prefix,
+            Profile.search_key < prefix + LAST_CODE_POINT,
+            IS_PROFILE_REVIEWABLE,
         ),
         [Profile.search_key, Profile.user_id],
         page_request,
