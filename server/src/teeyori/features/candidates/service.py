@@ -43,8 +43,9 @@ def rank_candidates(
     if parameters.min_overlap_count <= len(viewer_slots):
         rows += session.execute(RANKING_STATEMENT, vars(parameters))
 
-    rows = sorted(set(rows), key=lambda row: (-row.score, now - row.last_active_at, row.user_id))
-    return [row.user_id for row in rows[: query.limit]]
+    rows.sort(key=lambda row: (-row.score, now - row.last_active_at, row.user_id))
+    distinct_ids = dict.fromkeys(row.user_id for row in rows)
+    return list(distinct_ids)[: query.limit]
 
 
 def narrow_to_nearest_group(parameters: RankingParameters) -> RankingParameters:
