@@ -51,6 +51,18 @@ def test_device_fetches_each_push_message_once(client, database, create_user):
     assert client.get("/dev/push/phone").json() == []
 
 
+def test_requested_push_message_reaches_only_the_devices_of_the_caller(client, create_user):
+    user, other_user = create_user(), create_user()
+    client.put("/me/push-token", json={"token": "phone"}, headers=user.headers)
+    client.put("/me/push-token", json={"token": "other-phone"}, headers=other_user.headers)
+
+    client.post("/dev/push/test-messages", headers=user.headers)
+
+    [message] = client.get("/dev/push/phone").json()
+    assert message["data"]["recipientId"] == str(user.id)
+    assert client.get("/dev/push/other-phone").json() == []
+
+
 def test_logins_include_members_and_a_moderator(client):
     logins = client.get("/dev/logins").json()
 

@@ -5,21 +5,25 @@ import { Gradient, Text } from '../../../components';
 import { radii, spacing } from '../../../theme';
 
 const WINDOW_HEIGHT_RATIO = 0.19;
+const COMPACT_HEIGHT = 96;
 
 export function useHeroHeight() {
   return Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
 }
 
-export function PremiumHero({ title }) {
-  const minHeight = useHeroHeight();
+export function PremiumHero({ title, right, isCompact = false, style }) {
+  const fullHeight = useHeroHeight();
 
   return (
-    <View style={[styles.hero, { minHeight }]}>
+    <View style={[styles.hero, { minHeight: isCompact ? COMPACT_HEIGHT : fullHeight }, style]}>
       <Image aria-hidden source={images.sunsetFlag} style={styles.image} />
       <Gradient variant="scrim" style={styles.scrim} />
-      <Text role="heading" variant="title" color="onFill">
-        {title}
-      </Text>
+      <View style={styles.caption}>
+        <Text role="heading" variant="title" color="onFill" style={styles.title}>
+          {title}
+        </Text>
+        {right}
+      </View>
     </View>
   );
 }
@@ -33,4 +37,12 @@ const styles = StyleSheet.create({
   },
   image: { position: 'absolute', inset: 0, width: 'auto', height: 'auto' },
   scrim: { top: '35%' },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  title: { flexShrink: 1 },
 });

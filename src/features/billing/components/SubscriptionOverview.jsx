@@ -11,12 +11,19 @@ import { PremiumHero } from './PremiumHero';
 /** The member's plan or the benefits of one, and whatever else prevents sending. */
 export function SubscriptionOverview({ subscription, verification, onOpenVerification }) {
   const { t } = useTranslation('billing');
+  const hasPlan = getCurrentPlan(subscription) !== null;
+  const hasExpired = getDisplayState(subscription) === 'expired';
+  const isVerified = verification === 'approved';
   const verificationKey = verification === 'pending' ? 'inReview' : 'required';
 
   return (
     <>
-      <PremiumHero title={t(subscription.hasPremium ? 'hero.subscribed' : 'hero.offer')} />
-      {verification !== 'approved' && (
+      {hasPlan ? (
+        <CurrentPlanCard subscription={subscription} />
+      ) : (
+        <PremiumHero title={t('headline')} isCompact={hasExpired || !isVerified} />
+      )}
+      {!isVerified && (
         <Notice
           tone="warning"
           icon="shield-alert-outline"
@@ -26,7 +33,7 @@ export function SubscriptionOverview({ subscription, verification, onOpenVerific
           onAction={onOpenVerification}
         />
       )}
-      {getDisplayState(subscription) === 'expired' && (
+      {hasExpired && (
         <Notice
           title={t('states.expired.title', {
             day: formatDay(getJapanDay(subscription.currentPeriodEnd), 'long'),
@@ -34,11 +41,7 @@ export function SubscriptionOverview({ subscription, verification, onOpenVerific
           message={t('states.expired.message')}
         />
       )}
-      {getCurrentPlan(subscription) ? (
-        <CurrentPlanCard subscription={subscription} />
-      ) : (
-        <PremiumBenefits />
-      )}
+      {!hasPlan && <PremiumBenefits />}
     </>
   );
 }
