@@ -15,7 +15,7 @@ import {
 import { UnsavedChangesGuard } from '../../../routes/UnsavedChangesGuard';
 import { useDraftPersistence } from '../../../store/useDraftPersistence';
 import { getTextLength } from '../../../utils/text';
-import { PhotoGrid } from '../../photos/components/PhotoGrid';
+import { UploadGrid } from '../../photos/components/UploadGrid';
 import { usePhotoUploads } from '../../photos/usePhotoUploads';
 import { useCreatePost } from '../queries';
 import { clearPostDraft, usePostDraftStore } from '../store';
@@ -65,7 +65,7 @@ export function ComposePostScreen({ navigation }) {
     <FormScreen
       header={<Header title={t('compose.title')} left={closeButton} right={publishButton} />}
     >
-      <PhotoGrid
+      <UploadGrid
         uploads={uploads}
         limit={IMAGE_LIMIT}
         hint={t('compose.photosHint', { limit: IMAGE_LIMIT })}
