@@ -18,16 +18,17 @@ export function useBlockList() {
 }
 
 /**
- * The mutation takes `{userId, nickname}`. `onBlocked` runs before the member leaves the cache,
- * which can unmount the caller.
+ * The mutation takes `{userId, nickname}`. The sheet's `onClose` and `onBlocked` run before the
+ * member leaves the cache, which can unmount the sheet.
  */
-export function useBlockMember(onBlocked) {
+export function useBlockMember({ onClose, onBlocked }) {
   const { version } = usePlatform().config;
 
   return useMutation({
     mutationFn: ({ userId }) => createBlock(userId),
     onSuccess: async (_response, { userId, nickname }) => {
-      onBlocked();
+      onClose();
+      onBlocked?.();
       await removeCachedMember(userId);
       await saveQueryCache(version);
       reloadMemberQueries();
@@ -46,6 +47,8 @@ export function useUnblockMember() {
         queryKeys.blocks,
         buildPagesUpdater((members) => members.filter((member) => member.userId !== userId)),
       );
+      // The block cached this profile as unavailable.
+      queryClient.removeQueries({ queryKey: [...queryKeys.profiles, userId] });
       reloadMemberQueries();
       reloadQueries(queryKeys.blocks);
       showToast(i18n.t('safety:unblock.done', { nickname }));

@@ -12,10 +12,7 @@ import { BlockEffects } from './BlockEffects';
  */
 export function BlockConfirmationSheet({ target, onClose, onBlocked }) {
   const { t } = useTranslation('safety');
-  const block = useBlockMember(() => {
-    onClose();
-    onBlocked?.();
-  });
+  const block = useBlockMember({ onClose, onBlocked });
 
   if (!target) {
     return null;

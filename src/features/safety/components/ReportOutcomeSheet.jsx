@@ -16,10 +16,7 @@ export function ReportOutcomeSheet({ outcome, target, onClose, onBlocked }) {
   const { t } = useTranslation('safety');
   const { colors } = useTheme();
   const styles = useStyles();
-  const block = useBlockMember(() => {
-    onClose();
-    onBlocked?.();
-  });
+  const block = useBlockMember({ onClose, onBlocked });
   const { icon, tone } = OUTCOMES[outcome];
   const { nickname } = target;
   const title = t(`report.outcomes.${outcome}.title`);

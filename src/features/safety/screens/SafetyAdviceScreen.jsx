@@ -32,7 +32,7 @@ export function SafetyAdviceScreen({ navigation }) {
       isScrollable
       header={<Header title={t('advice.title')} onBack={() => navigation.goBack()} />}
     >
-      <Image aria-hidden source={images.cartPath} style={styles.illustration} />
+      <Image aria-hidden source={images.mistyMorning} style={styles.illustration} />
       <View style={styles.introduction}>
         <Text role="heading" variant="title">
           {t('advice.headline')}
