@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../../api/useCurrentUser';
 import { IconButton, ListRow, ListSection, Notice } from '../../../components';
 import { ROUTES } from '../../../routes/names';
+import { MemberPostGrid } from '../../feed/components/MemberPostGrid';
 import { RelationshipActions } from '../../likes/components/RelationshipActions';
 import { BlockConfirmationSheet } from '../../safety/components/BlockConfirmationSheet';
 import { ReportSheet } from '../../safety/components/ReportSheet';
@@ -21,7 +22,7 @@ export function ProfileDetailScreen({ navigation, route }) {
 
   const goBack = () => navigation.goBack();
 
-  // The sheets are outside the content, because a block removes the profile while they are open.
+  // The sheets are outside the content, so that a typed note survives when the profile disappears.
   return (
     <>
       {profile ? (
@@ -78,6 +79,11 @@ function ProfileContent({ profile, navigation, onReport, onBlock }) {
     >
       {isOwnProfile && <Notice tone="accent" icon="eye-outline" message={t('ownProfileNotice')} />}
       <ProfileDetailSections profile={profile} isOwnProfile={isOwnProfile} />
+      <MemberPostGrid
+        userId={userId}
+        title={t('posts')}
+        onPostPress={(postId) => navigation.navigate(ROUTES.MEMBER_POSTS, { userId, postId })}
+      />
       {!isOwnProfile && (
         <ListSection>
           <ListRow

@@ -4,19 +4,19 @@ import { ROUTES } from '../../../routes/names';
 import {
   buildCurrentUser,
   buildId,
-  buildPage,
   buildPublicProfile,
   fakeApi,
   fakeSocket,
   getCurrentRoute,
   renderScreen,
 } from '../../../testing';
+import { buildPost, servePosts } from '../../feed/testing';
 import { serveProfiles } from '../../likes/testing';
 import { ProfileDetailScreen } from './ProfileDetailScreen';
 
-async function renderProfile(profile, options) {
+async function renderProfile(profile, { posts = [], ...options } = {}) {
   serveProfiles([profile]);
-  fakeApi.on('GET /posts', buildPage());
+  servePosts(posts);
   const result = await renderScreen(ProfileDetailScreen, {
     params: { userId: profile.userId },
     ...options,
@@ -41,6 +41,19 @@ test('shows the badge of a verified member', async () => {
   await renderProfile(buildPublicProfile({ isVerified: true }));
 
   expect(screen.getByRole('img', { name: 'ID verified' })).toBeOnTheScreen();
+});
+
+test('opens a pressed post', async () => {
+  const profile = buildPublicProfile();
+  const post = buildPost();
+  const { user } = await renderProfile(profile, { posts: [post] });
+
+  await user.press(await screen.findByRole('button', { name: /^Open post/ }));
+
+  expect(getCurrentRoute()).toEqual({
+    name: ROUTES.MEMBER_POSTS,
+    params: { userId: profile.userId, postId: post.id },
+  });
 });
 
 test('replaces the buttons with "Like sent" after a like', async () => {
