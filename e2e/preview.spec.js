@@ -1,4 +1,5 @@
 import { expect, test as baseTest } from './support';
+import { openSettings, pressRow } from './support/safety';
 
 const test = baseTest.extend({
   desktop: async ({ createContext }, provide) => {
@@ -35,4 +36,31 @@ test('the Offline switch disconnects the app', async ({ desktop, phone }) => {
   await desktop.getByRole('switch', { name: 'Offline' }).check();
 
   await expect(phone.getByText('Offline', { exact: true })).toBeVisible();
+});
+
+test('a billing event of the control panel changes the subscription', async ({
+  desktop,
+  phone,
+}) => {
+  await desktop.getByRole('button', { name: 'kenta@example.com' }).click();
+  await phone.getByRole('tab', { name: 'Profile' }).click();
+
+  await desktop.getByRole('button', { name: 'Failed renewal' }).click();
+
+  await expect(phone.getByRole('button', { name: 'Premium, Payment failed' })).toBeVisible();
+});
+
+test('a test push reaches the locked phone', async ({ desktop, phone, t }) => {
+  await desktop.getByRole('button', { name: 'kenta@example.com' }).click();
+  await openSettings(phone, t);
+  await pressRow(phone, 'Notifications');
+  await Promise.all([
+    desktop.waitForResponse('**/me/push-token'),
+    phone.getByRole('button', { name: 'Turn on notifications' }).click(),
+  ]);
+  await desktop.getByRole('switch', { name: 'Screen locked' }).check();
+
+  await desktop.getByRole('button', { name: 'Send a test push' }).click();
+
+  await expect(phone.getByRole('region', { name: 'System notification' })).toBeVisible();
 });
