@@ -116,6 +116,19 @@ test('contact details are refused under the bio, which keeps its text', async ({
   await expect(page.getByText('please leave out phone numbers')).toBeInViewport({ ratio: 1 });
 });
 
+test('a member deletes the account before creating a profile', async ({ accounts, openApp }) => {
+  const account = await accounts.signUp();
+  const page = await openApp(account);
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Delete my account instead' }).click();
+  await page.getByRole('checkbox').click();
+  await page.getByRole('button', { name: 'Delete my account', exact: true }).click();
+
+  await expect(page.getByRole('button', { name: 'Create an account' })).toBeVisible();
+  await expect(account.api.get('/me')).rejects.toThrow('invalid_token');
+});
+
 test('the Profile tab shows an edit with full-width digits', async ({
   createMember,
   openApp,

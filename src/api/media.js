@@ -8,7 +8,7 @@ import { httpClient } from './httpClient';
  * @param {Pick<import('axios').AxiosRequestConfig, 'signal' | 'onUploadProgress'>} config
  * @returns {Promise<Schemas['OwnPhoto']>}
  */
-export function uploadImage(image, uploadType, config) {
+export function createUpload(image, uploadType, config) {
   const formData = new FormData();
   formData.append('uploadType', uploadType);
   formData.append('file', image.file);

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { uploadImage } from '../../api/media';
+import { createUpload } from '../../api/media';
 import { usePlatform } from '../../platform';
 import { generateUuid } from '../../utils/uuid';
 
@@ -47,7 +47,7 @@ export function usePhotoUploads({ uploadType, initialPhotos = [] }) {
       imagePicker.deleteImage(image);
     });
     try {
-      const { key, thumbnailUrl } = await uploadImage(image, uploadType, {
+      const { key, thumbnailUrl } = await createUpload(image, uploadType, {
         signal: abortController.signal,
         onUploadProgress: ({ progress = 0 }) => updatePhoto(id, { progress }),
       });
@@ -68,7 +68,7 @@ export function usePhotoUploads({ uploadType, initialPhotos = [] }) {
     uploadPhoto(photo);
   }
 
-  function removePhoto({ id }) {
+  function discardPhoto({ id }) {
     cleanupsById.get(id)?.();
     cleanupsById.delete(id);
     setPhotos((current) => current.filter((photo) => photo.id !== id));
@@ -89,7 +89,7 @@ export function usePhotoUploads({ uploadType, initialPhotos = [] }) {
     isComplete: photos.length > 0 && photos.every(({ status }) => status === 'uploaded'),
     addImage,
     retryUpload,
-    removePhoto,
+    discardPhoto,
     moveToFront,
   };
 }

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { useFormSubmit } from '../../api/useFormSubmit';
 import { useSaveProfile } from './ownProfileQueries';
-import { profileSchema } from './validation';
+import { profileRequestSchema } from './validation';
 
 /**
  * The form of Profile Setup and the profile editor. Its `photoKeys` field follows `photos`, with
@@ -12,7 +12,7 @@ import { profileSchema } from './validation';
  */
 export function useProfileForm(defaultValues, photos) {
   const saveProfile = useSaveProfile();
-  const form = useForm({ resolver: yupResolver(profileSchema), defaultValues });
+  const form = useForm({ resolver: yupResolver(profileRequestSchema), defaultValues });
   const { getFieldState, setValue, subscribe, trigger } = form;
   const submitForm = useFormSubmit(form, (request) => saveProfile.mutateAsync(request));
 

@@ -42,7 +42,7 @@ function buildNumberField(range) {
 }
 
 /** Validates the form's values and converts them to the body of `PUT /me/profile`. */
-export const profileSchema = object({
+export const profileRequestSchema = object({
   nickname: buildTextField('nickname', NICKNAME_LENGTH),
   gender: string().required(buildMessage('gender')),
   birthDate: string().test(

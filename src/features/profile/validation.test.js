@@ -1,14 +1,14 @@
 import { buildCurrentUser } from '../../testing/factories';
 import { addToDay, getToday } from '../../utils/days';
 import { buildFormValues } from './formValues';
-import { profileSchema } from './validation';
+import { profileRequestSchema } from './validation';
 
 // Five code points: three emoji and two zero-width joiners.
 const JOINED_EMOJI = '👨‍👩‍👧';
 
 function validateField(name, value) {
   const values = { ...buildFormValues(buildCurrentUser().profile), [name]: value };
-  return profileSchema.validateSync(values)[name];
+  return profileRequestSchema.validateSync(values)[name];
 }
 
 test.each([

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, Tag } from '../../../components';
 import { UploadPreview } from './UploadPreview';
 
-/** One photo of `PhotoGrid` with its actions. `position` starts at 1. */
+/** One photo of `UploadGrid` with its actions. `position` starts at 1. */
 export function PhotoTile({ photo, position, uploads, hasMainPhoto, style }) {
   const { t } = useTranslation('photos');
   const mainPhotoControl =
@@ -33,7 +33,7 @@ export function PhotoTile({ photo, position, uploads, hasMainPhoto, style }) {
         variant="overlay"
         icon="close"
         label={t('grid.remove', { position })}
-        onPress={() => uploads.removePhoto(photo)}
+        onPress={() => uploads.discardPhoto(photo)}
         style={styles.removeButton}
       />
       {hasMainPhoto && photo.status === 'uploaded' && mainPhotoControl}

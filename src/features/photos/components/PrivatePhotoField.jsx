@@ -20,7 +20,7 @@ export function PrivatePhotoField({ uploads, title, guide, icon, addLabel, hint,
   const openSheet = () => setIsSheetOpen(true);
 
   function replacePhoto([image]) {
-    uploads.photos.forEach(uploads.removePhoto);
+    uploads.photos.forEach(uploads.discardPhoto);
     uploads.addImage(image);
   }
 

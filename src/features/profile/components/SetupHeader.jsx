@@ -2,13 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ConfirmationSheet, Header, IconButton } from '../../../components';
+import { Button, ConfirmationSheet, Header, IconButton } from '../../../components';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 
-export function SetupHeader({ stepIndex, stepCount, onBack, onSignOut }) {
+export function SetupHeader({ stepIndex, stepCount, onBack, onSignOut, onDeleteAccount }) {
   const { t } = useTranslation('profile');
   const styles = useStyles();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+
+  function switchToDeletion() {
+    setIsConfirmingSignOut(false);
+    onDeleteAccount();
+  }
 
   return (
     <View>
@@ -37,7 +42,14 @@ export function SetupHeader({ stepIndex, stepCount, onBack, onSignOut }) {
         confirmLabel={t('auth:signOut')}
         onConfirm={onSignOut}
         isDestructive
-      />
+      >
+        <Button
+          variant="dangerText"
+          label={t('setup.deleteAccount')}
+          onPress={switchToDeletion}
+          style={styles.deleteButton}
+        />
+      </ConfirmationSheet>
     </View>
   );
 }
@@ -52,4 +64,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   segment: { flex: 1, height: 5, borderRadius: radii.pill, backgroundColor: colors.border },
   reached: { backgroundColor: colors.brand },
+  deleteButton: { alignSelf: 'flex-start', marginTop: -spacing.md },
 }));

@@ -14,6 +14,7 @@ import {
 import { ROUTES } from '../../../routes/names';
 import { useAvailability } from '../../availability/queries';
 import { SubscriptionRow } from '../../billing/components/SubscriptionRow';
+import { MemberPostGrid } from '../../feed/components/MemberPostGrid';
 import { OwnProfileSummary } from '../components/OwnProfileSummary';
 import { VerificationPrompt } from '../components/VerificationPrompt';
 import { useRefetchOwnProfile } from '../ownProfileQueries';
@@ -74,6 +75,11 @@ export function OwnProfileScreen({ navigation }) {
           <SubscriptionRow onPress={() => navigation.navigate(ROUTES.PLANS)} />
         )}
       </ListSection>
+      <MemberPostGrid
+        userId={userId}
+        title={t('own.posts')}
+        onPostPress={(postId) => navigation.navigate(ROUTES.MEMBER_POSTS, { userId, postId })}
+      />
     </Screen>
   );
 }

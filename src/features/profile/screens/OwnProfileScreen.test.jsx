@@ -3,17 +3,17 @@ import { screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../routes/names';
 import {
   buildCurrentUser,
-  buildPage,
   fakeApi,
   getCurrentRoute,
   pressButton,
   renderScreen,
 } from '../../../testing';
 import { addToDay, getToday } from '../../../utils/days';
+import { servePosts } from '../../feed/testing';
 import { OwnProfileScreen } from './OwnProfileScreen';
 
 function renderProfileTab(profile) {
-  fakeApi.on('GET /posts', buildPage());
+  servePosts([]);
   return renderScreen(OwnProfileScreen, { currentUser: buildCurrentUser({ profile }) });
 }
 

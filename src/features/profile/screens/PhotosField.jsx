@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { PhotoGrid } from '../../photos/components/PhotoGrid';
+import { UploadGrid } from '../../photos/components/UploadGrid';
 import { ScrollTargetField } from '../components/ScrollTargetField';
 
 const PHOTO_LIMIT = 6;
@@ -11,7 +11,7 @@ export function PhotosField({ control, scrollRef, uploads }) {
   return (
     <ScrollTargetField control={control} name="photoKeys" scrollRef={scrollRef}>
       {({ error }) => (
-        <PhotoGrid
+        <UploadGrid
           uploads={uploads}
           limit={PHOTO_LIMIT}
           error={error}

@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../../api/useCurrentUser';
 import { Button, FormScreen, PageIntro } from '../../../components';
+import { useDraftPersistence } from '../../../store/useDraftPersistence';
 import { useSignOut } from '../../auth/queries';
 import { usePhotoUploads } from '../../photos/usePhotoUploads';
+import { AccountDeletionSheet } from '../../settings/components/AccountDeletionSheet';
 import { BasicFields } from '../components/BasicFields';
 import { GolfFields } from '../components/GolfFields';
 import { PurposeFields } from '../components/PurposeFields';
 import { SetupHeader } from '../components/SetupHeader';
 import { buildFormValues } from '../formValues';
 import { useSetupDraftStore } from '../store';
-import { useDraftPersistence } from '../useDraftPersistence';
 import { useProfileForm } from '../useProfileForm';
 import { useSetupSteps } from '../useSetupSteps';
 import { PhotosField } from './PhotosField';
@@ -21,6 +22,7 @@ export function ProfileSetupScreen() {
   const { signupBirthDate } = useCurrentUser();
   const signOut = useSignOut();
   const scrollRef = useRef(null);
+  const [isDeletionSheetOpen, setIsDeletionSheetOpen] = useState(false);
   const [initialDraft] = useState(useSetupDraftStore.getState);
   const uploads = usePhotoUploads({ uploadType: 'profile', initialPhotos: initialDraft.photos });
   const { form, submitForm } = useProfileForm(
@@ -31,7 +33,7 @@ export function ProfileSetupScreen() {
     useSetupSteps(form, scrollRef);
   const fieldProps = { control: form.control, scrollRef };
 
-  useDraftPersistence(form, uploads.photos);
+  useDraftPersistence(useSetupDraftStore, form, uploads.photos);
 
   async function createProfile() {
     await submitForm();
@@ -47,6 +49,7 @@ export function ProfileSetupScreen() {
           stepCount={stepCount}
           onBack={openPreviousStep}
           onSignOut={() => signOut.mutate()}
+          onDeleteAccount={() => setIsDeletionSheetOpen(true)}
         />
       }
       footer={
@@ -69,6 +72,10 @@ export function ProfileSetupScreen() {
       {stepName === 'golf' && <GolfFields {...fieldProps} />}
       {stepName === 'purposes' && <PurposeFields {...fieldProps} />}
       {stepName === 'photos' && <PhotosField {...fieldProps} uploads={uploads} />}
+      <AccountDeletionSheet
+        isOpen={isDeletionSheetOpen}
+        onClose={() => setIsDeletionSheetOpen(false)}
+      />
     </FormScreen>
   );
 }

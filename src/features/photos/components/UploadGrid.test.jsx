@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { fakeApi, pressButton, renderScreen } from '../../../testing';
 import { acceptUploads, buildPickedImage, pickLibraryImages } from '../testing';
 import { usePhotoUploads } from '../usePhotoUploads';
-import { PhotoGrid } from './PhotoGrid';
+import { UploadGrid } from './UploadGrid';
 
 function PostPhotos() {
-  return <PhotoGrid uploads={usePhotoUploads({ uploadType: 'post' })} limit={4} />;
+  return <UploadGrid uploads={usePhotoUploads({ uploadType: 'post' })} limit={4} />;
 }
 
 describe.each([

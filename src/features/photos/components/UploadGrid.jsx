@@ -13,7 +13,7 @@ import { UploadErrors } from './UploadErrors';
  * Edits the photos of `uploads`, a result of `usePhotoUploads`. `hasMainPhoto` lets the member
  * choose the first photo, and `hasAllSlots` shows `limit` cells however many are filled.
  */
-export function PhotoGrid({
+export function UploadGrid({
   uploads,
   limit,
   hasMainPhoto = false,
