@@ -6,7 +6,7 @@ import { httpClient } from './httpClient';
  * @param {Schemas['LikeDirection']} direction
  * @returns {Promise<Schemas['Page_PublicProfile_']>}
  */
-export function fetchLikes(direction, { cursor, signal }) {
+export function fetchLikePage(direction, { cursor, signal }) {
   return httpClient.get('/likes', { params: { direction, cursor }, signal });
 }
 

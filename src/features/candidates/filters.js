@@ -6,8 +6,7 @@ const SEARCH_WINDOW_DAYS = 30;
 /** The upper limit also includes older members. */
 export const AGE_RANGE = { min: MINIMUM_AGE, max: 80 };
 
-/** These values exclude nobody. */
-export const DEFAULT_FILTERS = {
+export const UNRESTRICTED_FILTERS = {
   gender: null,
   requireAvailabilityOverlap: false,
   prefectures: [],

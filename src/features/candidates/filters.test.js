@@ -1,7 +1,7 @@
-import { countActiveFilters, DEFAULT_FILTERS, getSearchableDays } from './filters';
+import { countActiveFilters, UNRESTRICTED_FILTERS, getSearchableDays } from './filters';
 
-test('the default filters are inactive, also after a restore from storage', () => {
-  const restoredFilters = JSON.parse(JSON.stringify(DEFAULT_FILTERS));
+test('the unrestricted filters are inactive, also after a restore from storage', () => {
+  const restoredFilters = JSON.parse(JSON.stringify(UNRESTRICTED_FILTERS));
 
   expect(countActiveFilters(restoredFilters)).toBe(0);
 });
@@ -16,7 +16,7 @@ test.each([
   { purposes: ['golf_friend'] },
   { requireVerified: true },
 ])('%j is one active filter', (changes) => {
-  expect(countActiveFilters({ ...DEFAULT_FILTERS, ...changes })).toBe(1);
+  expect(countActiveFilters({ ...UNRESTRICTED_FILTERS, ...changes })).toBe(1);
 });
 
 test('the searchable days run from today through today + 29', () => {

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { fetchCandidates } from '../../api/candidates';
 import { usePagedQuery } from '../../api/pagedQuery';
@@ -57,6 +58,7 @@ export function useDeck(searchParams) {
   });
   const { data: deck, dataUpdatedAt, refetch } = query;
   const needsRefill = deck?.hasMore && deck.items.length <= REFILL_THRESHOLD;
+  const isEmpty = deck?.items.length === 0;
 
   // Each decision changes `dataUpdatedAt`, and so repeats a refill that has failed.
   useEffect(() => {
@@ -64,6 +66,15 @@ export function useDeck(searchParams) {
       refetch({ cancelRefetch: false });
     }
   }, [dataUpdatedAt, needsRefill, refetch]);
+
+  // An exhausted deck gets no refill, but members can have joined since its last fetch.
+  useFocusEffect(
+    useCallback(() => {
+      if (isEmpty) {
+        refetch({ cancelRefetch: false });
+      }
+    }, [isEmpty, refetch]),
+  );
 
   return query;
 }

@@ -1,9 +1,9 @@
 import { createMemberStore } from '../../store/memberStore';
-import { DEFAULT_FILTERS } from './filters';
+import { UNRESTRICTED_FILTERS } from './filters';
 
 export const useSearchStore = createMemberStore(
   (set) => ({
-    filters: DEFAULT_FILTERS,
+    filters: UNRESTRICTED_FILTERS,
     /** Null for any day. The stored day can have passed, or have been unmarked, since. */
     selectedDay: null,
     setFilters: (filters) => set({ filters }),

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchLikes, fetchLikeSummary } from '../../api/likes';
+import { fetchLikePage, fetchLikeSummary } from '../../api/likes';
 import { usePagedQuery } from '../../api/pagedQuery';
 import { queryKeys } from '../../api/queryKeys';
 
@@ -8,7 +8,7 @@ import { queryKeys } from '../../api/queryKeys';
 export function useLikeList(direction) {
   return usePagedQuery({
     queryKey: [...queryKeys.likes, 'list', direction],
-    fetchPage: (page) => fetchLikes(direction, page),
+    fetchPage: (page) => fetchLikePage(direction, page),
   });
 }
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { SectionTitle, Text } from '../../../components';
 import { isFullRange } from '../filters';
-import { RangeSlider } from './RangeSlider';
+import { DualThumbSlider } from './DualThumbSlider';
 
 /** `isOpenEnded` means that the upper limit includes all higher values. */
 export function RangeFilter({ title, value, limits, isOpenEnded = false, onChange }) {
@@ -29,7 +29,7 @@ export function RangeFilter({ title, value, limits, isOpenEnded = false, onChang
           </Text>
         }
       />
-      <RangeSlider
+      <DualThumbSlider
         value={value}
         limits={limits}
         thumbLabels={{ min: t('minimum', { title }), max: t('maximum', { title }) }}

@@ -14,7 +14,7 @@ import {
 } from '../../../components';
 import { spacing } from '../../../theme';
 import { AVERAGE_SCORE_RANGE, PURPOSES, SKILL_LEVELS } from '../../../utils/golf';
-import { AGE_RANGE, DEFAULT_FILTERS, isFullRange } from '../filters';
+import { AGE_RANGE, UNRESTRICTED_FILTERS, isFullRange } from '../filters';
 import { RangeFilter } from './RangeFilter';
 
 /** Edits a draft of `filters`, which only Apply submits. Mount it only while it is open. */
@@ -43,7 +43,7 @@ export function SearchFiltersSheet({ filters, markedDayCount, onApply, onClose }
         <Button
           variant="text"
           label={t('common:actions.clear')}
-          onPress={() => setDraft(DEFAULT_FILTERS)}
+          onPress={() => setDraft(UNRESTRICTED_FILTERS)}
         />
       }
       footer={<Button label={t('filters.apply')} onPress={() => onApply(draft)} />}

@@ -4,7 +4,7 @@ import { formatDay } from '../../../i18n';
 import { fakeApi } from '../../../testing';
 import { addToDay, getToday } from '../../../utils/days';
 import { serveProfiles } from '../../likes/testing';
-import { DEFAULT_FILTERS } from '../filters';
+import { UNRESTRICTED_FILTERS } from '../filters';
 import { useSearchStore } from '../store';
 import { buildCandidates, findTopCard, renderCandidates, waitForIdleQueries } from '../testing';
 
@@ -16,7 +16,7 @@ async function getLastSearch() {
 }
 
 async function openFilters(storedFilters) {
-  useSearchStore.setState({ filters: { ...DEFAULT_FILTERS, ...storedFilters } });
+  useSearchStore.setState({ filters: { ...UNRESTRICTED_FILTERS, ...storedFilters } });
   const result = await renderCandidates();
   await result.user.press(screen.getByRole('button', { name: /^Filters/ }));
   await screen.findByRole('button', { name: 'Apply' });
@@ -102,7 +102,7 @@ test('Apply refreshes the deck when no filter changed', async () => {
 
 test('the header names the prefectures and counts the active filters', async () => {
   useSearchStore.setState({
-    filters: { ...DEFAULT_FILTERS, gender: 'man', prefectures: ['13', '12'] },
+    filters: { ...UNRESTRICTED_FILTERS, gender: 'man', prefectures: ['13', '12'] },
   });
 
   await renderCandidates();

@@ -45,6 +45,16 @@ test('requests a refill while ten cards remain', async () => {
   );
 });
 
+test('shows a member who joined after the last response, once the deck is exhausted', async () => {
+  serveProfiles([first]);
+  const { user } = await renderCandidates();
+  serveProfiles([first, second]);
+
+  await skipCards(user, [first]);
+
+  expect(await findTopCard(second)).toBeOnTheScreen();
+});
+
 test('keeps the top card, with its new data, when a refetch changes the order', async () => {
   const renamedFirst = { ...first, nickname: 'Renamed' };
   serveProfiles([first, second, third]);

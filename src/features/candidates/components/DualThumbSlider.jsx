@@ -19,7 +19,7 @@ const ACCESSIBILITY_ACTIONS = Object.keys(STEPS_BY_ACTION).map((name) => ({ name
  * Selects an inclusive range of integers. `value`, `limits` and `thumbLabels` are `{min, max}`.
  * A drag or a tap moves the nearest thumb, and a screen reader adjusts each thumb by one.
  */
-export function RangeSlider({ value, limits, thumbLabels, onChange }) {
+export function DualThumbSlider({ value, limits, thumbLabels, onChange }) {
   const styles = useStyles();
   const [trackWidth, setTrackWidth] = useState(0);
   const fixedBoundRef = useRef(null);
