@@ -36,7 +36,7 @@ test('posts and composing', { tag: '@main' }, async ({ accounts, openApp, t }) =
 
 test('loading, error, empty and locked', async ({ createMember, openApp, t }) => {
   const page = await openApp(await createMember({ verification: 'none' }));
-  const restoreRoute = await failRoute(page, 'GET /posts');
+  await failRoute(page, 'GET /posts');
   const releaseRoute = await holdRoute(page, 'GET /posts');
   await openFeed(page, t);
   await expect(findPostButton(page, t)).toBeVisible();
@@ -46,7 +46,7 @@ test('loading, error, empty and locked', async ({ createMember, openApp, t }) =>
   await expect(page.getByText(t('common:errorState.title'))).toBeVisible();
   await captureScreen(page, 'error');
 
-  restoreRoute();
+  await page.route('**/posts', (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
   await page.getByRole('button', { name: t('common:actions.retry') }).click();
   await expect(page.getByText(t('feed:empty.title'))).toBeVisible();
   await captureScreen(page, 'empty');
@@ -65,7 +65,8 @@ test('removed post with the longest text', async ({ createMember, moderator, ope
     postId: post.id,
     reason: 'inappropriate',
   });
-  const [report] = (await moderator.api.get('/moderation/reports')).items;
+  const reports = await moderator.api.get('/moderation/reports');
+  const report = reports.items.find(({ targetUserId }) => targetUserId === author.userId);
   await moderator.api.post(`/moderation/reports/${report.id}/resolve`, { action: 'remove_post' });
   const page = await openApp(author);
   await page.getByRole('tab', { name: t('profile:own.title') }).click();

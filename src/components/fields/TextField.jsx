@@ -83,7 +83,15 @@ export function TextField({
 const styles = StyleSheet.create({
   icon: { alignSelf: 'center', marginLeft: spacing.md, marginRight: -spacing.sm },
   input: { flex: 1, paddingHorizontal: 15, paddingVertical: spacing.md },
-  multiline: { minHeight: 120, maxHeight: 200, paddingTop: spacing.lg, textAlignVertical: 'top' },
-  compact: { minHeight: 0 },
+  multiline: {
+    minHeight: 104,
+    maxHeight: 200,
+    // Padding scrolls with the text; the margin keeps long text clear of the label and border.
+    marginVertical: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+    textAlignVertical: 'top',
+  },
+  compact: { minHeight: 0, maxHeight: 120 },
   revealButton: { marginRight: spacing.xs },
 });
