@@ -19,20 +19,18 @@ afterEach(() => clockSpy.mockRestore());
 
 /** Answers the availability routes as the server does, starting from `slotsByDay`. */
 export function serveAvailability(slotsByDay = {}) {
-  function saveSlot({ params: { day }, body: { slot } }) {
-    slotsByDay[day] = slot;
-    return { day, slot };
-  }
-
   fakeApi.on('GET /me/availability', () => ({
     items: Object.entries(slotsByDay).map(([day, slot]) => ({ day, slot })),
   }));
-  fakeApi.on('PUT /me/availability/:day', saveSlot);
+  fakeApi.on('PUT /me/availability/:day', ({ params: { day }, body: { slot } }) => {
+    slotsByDay[day] = slot;
+    return { day, slot };
+  });
   fakeApi.on('DELETE /me/availability/:day', ({ params }) => {
     delete slotsByDay[params.day];
   });
   fakeApi.on('GET /rounds', buildPage());
-  return { slotsByDay, saveSlot };
+  return { slotsByDay };
 }
 
 export async function renderCalendar(options) {
