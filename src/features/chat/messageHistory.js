@@ -31,21 +31,28 @@ function findReusablePage(matchId, cursor) {
   return isReusable ? page : null;
 }
 
-async function loadPage(matchId, cursor, signal) {
-  const request = { cursor, limit: PAGE_SIZE, signal };
+/** Extends `firstPage` with the messages after it. If those fill a page, they replace it. */
+async function fetchMissedMessages(matchId, firstPage, signal) {
+  const afterSequence = getLastSequence(firstPage);
+  const items = [];
+  let cursor = null;
+  do {
+    const page = await fetchMessages(matchId, { cursor, afterSequence, limit: PAGE_SIZE, signal });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor && items.length < MAX_PAGE_SIZE);
+
+  return cursor
+    ? { items, nextCursor: cursor }
+    : { ...firstPage, items: [...items, ...firstPage.items] };
+}
+
+function loadPage(matchId, cursor, signal) {
   const cachedPage = findReusablePage(matchId, cursor);
   if (!cachedPage) {
-    return fetchMessages(matchId, request);
+    return fetchMessages(matchId, { cursor, limit: PAGE_SIZE, signal });
   }
-  if (cursor) {
-    return cachedPage;
-  }
-  const afterSequence = getLastSequence(cachedPage);
-  const missedPage = await fetchMessages(matchId, { ...request, afterSequence });
-  // If more than a page was missed, the rest loads on scroll, as older messages do.
-  return missedPage.nextCursor
-    ? missedPage
-    : { ...cachedPage, items: [...missedPage.items, ...cachedPage.items] };
+  return cursor ? cachedPage : fetchMissedMessages(matchId, cachedPage, signal);
 }
 
 function selectOldestFirst(history) {

@@ -44,7 +44,7 @@ test('a catch-up requests only the messages after the cached ones', async () => 
   expect(getMessages()).toEqual(server.messages);
 });
 
-test.each([50, 51, 100, 121])(
+test.each([51, 121, 200, 201])(
   'missing %i messages leaves no gap or repeat',
   async (missedCount) => {
     const { server, observer, getMessages } = await observeHistory(70);

@@ -10,17 +10,20 @@ const PRELOADED_MESSAGE_COUNT = 15;
  */
 export function useOlderMessages(historyQuery) {
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = historyQuery;
-  const [firstVisibleSequence, setFirstVisibleSequence] = useState(Infinity);
-  const isNearStart =
-    hasNextPage && firstVisibleSequence - data[0].sequence < PRELOADED_MESSAGE_COUNT;
-  const shouldFetch = isNearStart && !isFetching && !isFetchNextPageError;
+  const [approachedMessageId, setApproachedMessageId] = useState(null);
+  const oldestMessageId = data?.[0]?.id;
+  const shouldFetch =
+    approachedMessageId === oldestMessageId && !isFetching && !isFetchNextPageError;
 
   useEffect(() => {
     if (shouldFetch) {
       fetchNextPage();
     }
-  }, [data, fetchNextPage, shouldFetch]);
+  }, [fetchNextPage, shouldFetch]);
 
-  return ({ viewableItems }) =>
-    setFirstVisibleSequence(viewableItems[0]?.item?.message.sequence ?? Infinity);
+  return ({ viewableItems }) => {
+    if (hasNextPage && viewableItems[0]?.index < PRELOADED_MESSAGE_COUNT) {
+      setApproachedMessageId(oldestMessageId);
+    }
+  };
 }

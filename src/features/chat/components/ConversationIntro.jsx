@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Text } from '../../../components';
+import { Avatar, Notice, Text } from '../../../components';
 import { formatDetails } from '../../../i18n';
 import { spacing } from '../../../theme';
 
-export function ConversationIntro({ profile }) {
+export function ConversationIntro({ profile, hasSuggestion }) {
   const { t } = useTranslation('chat');
   const { nickname, photos, skillLevel, averageScore, prefecture } = profile;
 
@@ -22,6 +22,9 @@ export function ConversationIntro({ profile }) {
           t(`golf:prefectures.${prefecture}`),
         ])}
       </Text>
+      {hasSuggestion && (
+        <Notice icon="lightbulb-on-outline" message={t('suggestion')} style={styles.suggestion} />
+      )}
     </View>
   );
 }
@@ -34,4 +37,5 @@ const styles = StyleSheet.create({
     paddingTop: 2 * spacing.xxl,
     paddingBottom: spacing.lg,
   },
+  suggestion: { alignSelf: 'stretch', marginTop: spacing.lg },
 });

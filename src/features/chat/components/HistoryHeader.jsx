@@ -7,7 +7,7 @@ import { spacing, useTheme } from '../../../theme';
 import { ConversationIntro } from './ConversationIntro';
 
 /** What precedes the loaded messages: a failure, progress, or the start of the conversation. */
-export function HistoryHeader({ match, historyQuery }) {
+export function HistoryHeader({ match, historyQuery, isEmpty }) {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
   const { isLoadingError, isFetchNextPageError, isFetching, hasNextPage } = historyQuery;
@@ -33,7 +33,9 @@ export function HistoryHeader({ match, historyQuery }) {
       />
     );
   }
-  return match.partner.profile && <ConversationIntro profile={match.partner.profile} />;
+  const { profile } = match.partner;
+  const hasSuggestion = isEmpty && match.sendRestrictions.length === 0;
+  return profile && <ConversationIntro profile={profile} hasSuggestion={hasSuggestion} />;
 }
 
 const styles = StyleSheet.create({

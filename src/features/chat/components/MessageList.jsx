@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { radii, shadows, spacing } from '../../../theme';
 import { buildMessageRows } from '../messageRows';
 import { useMessageHistory } from '../queries';
 import { useUnsentMessages } from '../store';
+import { useEndAnchor } from '../useEndAnchor';
 import { useOlderMessages } from '../useOlderMessages';
 import { useReadReceipt } from '../useReadReceipt';
 import { ConversationSkeleton } from './ConversationSkeleton';
@@ -15,19 +16,11 @@ import { HistoryHeader } from './HistoryHeader';
 import { MessageRow } from './MessageRow';
 
 const NO_MESSAGES = [];
-// The distance from the end, in list heights, within which the list follows new messages.
-const AUTOSCROLL_THRESHOLD = 0.5;
-const SCROLL_ANCHOR = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,
-  // The keyboard resizes the list on every frame, which would restart an animation each time.
-  animateAutoScrollToBottom: false,
-};
 
 export function MessageList({ match, RoundCard }) {
   const { t } = useTranslation('chat');
   const listRef = useRef(null);
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const { isNearEnd, listProps } = useEndAnchor(listRef);
   const historyQuery = useMessageHistory(match.id);
   const storedMessages = historyQuery.data ?? NO_MESSAGES;
   const handleViewableItemsChanged = useOlderMessages(historyQuery);
@@ -50,11 +43,6 @@ export function MessageList({ match, RoundCard }) {
     }
   }, [lastUnsentId]);
 
-  function handleScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {
-    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsAtEnd(distanceToEnd <= layoutMeasurement.height * AUTOSCROLL_THRESHOLD);
-  }
-
   if (historyQuery.isPending && match.lastMessage) {
     return <ConversationSkeleton />;
   }
@@ -69,14 +57,15 @@ export function MessageList({ match, RoundCard }) {
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.message.roundId ? 'round' : 'text')}
         renderItem={renderRow}
-        ListHeaderComponent={<HistoryHeader match={match} historyQuery={historyQuery} />}
-        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        ListHeaderComponent={
+          <HistoryHeader match={match} historyQuery={historyQuery} isEmpty={rows.length === 0} />
+        }
         onViewableItemsChanged={handleViewableItemsChanged}
-        onScroll={handleScroll}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        {...listProps}
       />
-      {!isAtEnd && (
+      {!isNearEnd && (
         <IconButton
           icon="chevron-down"
           label={t('scrollToLatest')}

@@ -64,7 +64,7 @@ function StoredMessage({ row: { message, isGroupEnd }, match, isOwn, RoundCard }
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  row: { alignItems: 'flex-start', paddingHorizontal: spacing.gutter, paddingBottom: 6 },
   ownRow: { alignItems: 'flex-end' },
   separator: { alignSelf: 'center', marginVertical: spacing.md },
   round: { width: '100%', maxWidth: 300 },
