@@ -107,10 +107,5 @@ export function CandidatesScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    alignItems: 'center',
-    marginTop: spacing.sm,
-    marginHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+  notice: { marginTop: spacing.sm, marginHorizontal: spacing.lg },
 });

@@ -85,7 +85,7 @@ test('leads a member without marked days to Calendar', async () => {
   fakeApi.on('GET /me/availability', { items: [] });
   const { user } = await renderCandidates();
 
-  await user.press(await screen.findByRole('button', { name: /^Add your free days/ }));
+  await user.press(await screen.findByRole('button', { name: 'Add the days you can play' }));
 
   expect(getCurrentRoute().name).toBe(ROUTES.CALENDAR);
 });
