@@ -19,10 +19,10 @@ configure({ asyncUtilTimeout: 10_000 });
 // component outside act(), and the warning would fail a test that has already passed.
 afterEach(cleanupAsync);
 
-// FlashList finishes its layout in an animation frame, and ActionSheet finishes closing in a timer.
-// Either can fall between a test's steps.
+// FlashList's layout, ActionSheet's closing and the toast's slide on Android run in timers and
+// animation frames, which can fall between a test's steps.
 const LIBRARY_ACT_WARNING =
-  /^An update to (ForwardRef\(FlashList\)|ViewHolderCollection|ScrollAnchor|ForwardRef\(ActionSheet\)|SheetHost) inside a test/;
+  /^An update to (ForwardRef\(FlashList\)|ViewHolderCollection|ScrollAnchor|ForwardRef\(ActionSheet\)|SheetHost|Animated\(View\)) inside a test/;
 
 // Any other call of console.error or console.warn fails the test.
 failOnConsole({ silenceMessage: (message) => LIBRARY_ACT_WARNING.test(message) });

@@ -30,20 +30,22 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : left}
       <View style={styles.texts}>
-        <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
+            {title}
+          </Text>
+          {Boolean(value) && (
+            <Text variant="small" color="textMuted">
+              {value}
+            </Text>
+          )}
+        </View>
         {Boolean(description) && (
           <Text variant="small" color="textMuted">
             {description}
           </Text>
         )}
       </View>
-      {Boolean(value) && (
-        <Text variant="small" color="textMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {right}
     </>
   );
@@ -76,5 +78,12 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: 0.5 },
   texts: { flex: 1 },
-  value: { maxWidth: '38%' },
+  // A value that does not fit beside the title wraps below it.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fetchLikes } from '../../../api/likes';
+import { fetchLikePage } from '../../../api/likes';
 import { queryClient, saveQueryCache } from '../../../api/queryClient';
 import { queryKeys } from '../../../api/queryKeys';
 import { appStorage } from '../../../store/storage';
@@ -71,7 +71,7 @@ test('ignores the response of a list request that started before the block', asy
   const sendResponse = fakeApi.hold('GET /likes');
   const refetch = queryClient.prefetchInfiniteQuery({
     queryKey: queryKeys.likes,
-    queryFn: () => fetchLikes('received', {}),
+    queryFn: () => fetchLikePage('received', {}),
     staleTime: 0,
   });
 
@@ -79,6 +79,7 @@ test('ignores the response of a list request that started before the block', asy
   await sendResponse(buildPage(profiles));
   await refetch;
 
+  expect(fakeApi.getRequests('GET /likes')).toHaveLength(1);
   expect(queryClient.getQueryData(queryKeys.likes)).toEqual(
     buildPages([otherMatch.partner.profile]),
   );

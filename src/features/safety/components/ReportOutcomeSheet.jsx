@@ -26,17 +26,7 @@ export function ReportOutcomeSheet({ outcome, target, onClose, onBlocked }) {
       isOpen
       onClose={onClose}
       label={title}
-      footer={
-        <>
-          <Button
-            variant="danger"
-            label={t('block.confirm')}
-            isLoading={block.isPending}
-            onPress={() => block.mutate(target)}
-          />
-          <Button variant="tinted" label={t('common:actions.done')} onPress={onClose} />
-        </>
-      }
+      footer={<Button variant="tinted" label={t('common:actions.done')} onPress={onClose} />}
     >
       <View style={styles.summary}>
         <View style={[styles.badge, { backgroundColor: colors[tones[tone].background] }]}>
@@ -54,6 +44,13 @@ export function ReportOutcomeSheet({ outcome, target, onClose, onBlocked }) {
           {t('report.blockOffer', { nickname })}
         </Text>
         <BlockEffects />
+        <Button
+          variant="danger"
+          isCompact
+          label={t('block.confirm')}
+          isLoading={block.isPending}
+          onPress={() => block.mutate(target)}
+        />
       </View>
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationSheet, FormTextField, Sheet } from '../../../components';
+import { ConfirmationSheet, FormTextField, IconButton, Sheet } from '../../../components';
 import { MAX_NOTE_LENGTH, useReportForm } from '../useReportForm';
 import { ReportOutcomeSheet } from './ReportOutcomeSheet';
 import { ReportReasonList } from './ReportReasonList';
@@ -36,7 +36,6 @@ function ReportSteps({ target, onClose, onBlocked }) {
   const { t } = useTranslation('safety');
   const { control, hasNote, pendingReason, outcome, submitReport } = useReportForm(target);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { nickname } = target;
 
   function requestClose() {
     // The sheet stays open during the request, so that its outcome is shown.
@@ -65,8 +64,16 @@ function ReportSteps({ target, onClose, onBlocked }) {
       <Sheet
         isOpen
         onClose={requestClose}
-        title={t('report.title', { nickname })}
-        description={t('report.description', { nickname })}
+        title={t('report.title', { nickname: target.nickname })}
+        description={t('report.description')}
+        headerRight={
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t('common:actions.cancel')}
+            onPress={requestClose}
+          />
+        }
       >
         <FormTextField
           control={control}

@@ -87,7 +87,7 @@ function AdviceTip({ tip, icon }) {
 }
 
 const styles = StyleSheet.create({
-  illustration: { width: '100%', height: 160, borderRadius: radii.photo },
+  illustration: { width: '100%', height: 200, borderRadius: radii.photo },
   introduction: { gap: spacing.sm },
   section: { gap: spacing.lg, paddingVertical: spacing.sm },
   tip: { flexDirection: 'row', gap: spacing.md },
