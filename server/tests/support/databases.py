@@ -19,6 +19,9 @@ from tests.support.settings import build_settings
 POSTGRESQL_URL = os.environ.get("TEEYORI_TEST_DATABASE_URL")
 
 requires_sqlite = pytest.mark.skipif(bool(POSTGRESQL_URL), reason="specific to SQLite")
+requires_postgresql = pytest.mark.skipif(
+    not POSTGRESQL_URL, reason="TEEYORI_TEST_DATABASE_URL is not set"
+)
 
 
 class SqliteDatabases:

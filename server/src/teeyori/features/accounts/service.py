@@ -11,7 +11,7 @@ from teeyori.core.database import lock_users
 from teeyori.features.auth.sessions import revoke_user_sessions
 from teeyori.features.matches.service import close_all_matches
 from teeyori.features.media.service import release_uploads
-from teeyori.features.rounds.service import cancel_upcoming_rounds
+from teeyori.features.rounds.service import cancel_upcoming_rounds, lock_user_and_round_partners
 from teeyori.features.safety.evidence import start_evidence_retention
 from teeyori.models.availability import Availability
 from teeyori.models.likes import Like, Skip
@@ -47,7 +47,7 @@ PURGED_USER_COLUMNS = (
 
 def delete_account(session: Session, user_id: UUID, now: datetime) -> None:
     """Hide and sign out the member, end their matches and rounds, and free their e-mail address."""
-    lock_users(session, user_id)
+    lock_user_and_round_partners(session, user_id, now)
     cancel_upcoming_rounds(session, user_id, now)
     close_all_matches(session, user_id, now)
     user = session.get_one(User, user_id)

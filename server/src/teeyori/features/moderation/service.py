@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, update
 from sqlalchemy.orm import Session
 
-from teeyori.core.database import lock_users
 from teeyori.core.errors import ConflictError, InvalidInputError, NotFoundError
 from teeyori.features.auth.sessions import revoke_user_sessions
 from teeyori.features.feed.service import remove_post
@@ -14,7 +13,7 @@ from teeyori.features.media.urls import Viewer
 from teeyori.features.moderation import audit_log
 from teeyori.features.moderation.report_queue import IS_OPEN
 from teeyori.features.moderation.schemas import ReportAction
-from teeyori.features.rounds.service import cancel_upcoming_rounds
+from teeyori.features.rounds.service import cancel_upcoming_rounds, lock_user_and_round_partners
 from teeyori.features.safety.evidence import start_evidence_retention
 from teeyori.features.safety.service import get_member
 from teeyori.features.verification.service import approve_request, reject_request
@@ -44,11 +43,11 @@ def resolve_report(
     A suspension settles all of the target's reports, and a removal all reports of that post. A
     dismissal settles only `report_id`, so that no report is dismissed unread.
     """
-    report = lock_open_report(session, report_id)
+    report = lock_open_report(session, report_id, moderator.now)
     target_id = report.target_user_id
     match action:
         case ReportAction.SUSPEND:
-            apply_suspension(session, lock_member(session, target_id), moderator.now)
+            apply_suspension(session, lock_member(session, target_id, moderator.now), moderator.now)
         case ReportAction.REMOVE_POST:
             remove_post(session, get_post_id(report))
             has_same_post = (Report.target_user_id == target_id) & (
@@ -60,12 +59,12 @@ def resolve_report(
     audit_log.add_entry(session, moderator, AuditAction(action), target_id, report.reason.value)
 
 
-def lock_open_report(session: Session, report_id: UUID) -> Report:
+def lock_open_report(session: Session, report_id: UUID, now: datetime) -> Report:
     """Lock the target of `report_id`, and return the report as it is under that lock."""
     report = session.get(Report, report_id)
     if report is None:
         raise NotFoundError("report_not_found", f"report {report_id} does not exist")
-    lock_users(session, report.target_user_id)
+    lock_user_and_round_partners(session, report.target_user_id, now)
     session.refresh(report)
     if report.state is not ReportState.OPEN:
         raise ConflictError("already_decided", f"report {report_id} is already {report.state}")
@@ -90,22 +89,22 @@ def close_reports(
 
 
 def suspend_member(session: Session, moderator: Viewer, user_id: UUID) -> None:
-    user = lock_member(session, user_id)
+    user = lock_member(session, user_id, moderator.now)
     require_status(user, UserStatus.ACTIVE)
     apply_suspension(session, user, moderator.now)
     audit_log.add_entry(session, moderator, AuditAction.SUSPEND, user_id)
 
 
 def reinstate_member(session: Session, moderator: Viewer, user_id: UUID) -> None:
-    user = lock_member(session, user_id)
+    user = lock_member(session, user_id, moderator.now)
     require_status(user, UserStatus.SUSPENDED)
     user.status = UserStatus.ACTIVE
     audit_log.add_entry(session, moderator, AuditAction.REINSTATE, user_id)
 
 
-def lock_member(session: Session, user_id: UUID) -> User:
+def lock_member(session: Session, user_id: UUID, now: datetime) -> User:
     """Lock and return a member whose status a moderator may change."""
-    lock_users(session, user_id)
+    lock_user_and_round_partners(session, user_id, now)
     user = get_member(session, user_id)
     if user.status is UserStatus.DELETED:
         raise ConflictError("account_deleted", f"user {user_id} has deleted the account")

@@ -70,6 +70,8 @@ def register_push_token(
     session: Session, user: AuthenticatedUser, token: str, language: Language
 ) -> None:
     """Make `token` the one push token of the user's auth session, whoever had it before."""
+    # A suspension locks the user and then the auth session, so the reverse order would deadlock.
+    lock_users(session, user.id)
     if session.get(AuthSession, user.auth_session_id, with_for_update=True) is None:
         raise InvalidTokenError
     session.execute(

@@ -3,6 +3,7 @@
 Repeating an accept, decline or cancel changes nothing, so that a lost response can be retried.
 """
 
+from collections.abc import Sequence
 from datetime import datetime, time
 from uuid import UUID, uuid4
 
@@ -108,18 +109,45 @@ def cancel_round(session: Session, user_id: UUID, round_id: UUID, now: datetime)
 def cancel_upcoming_rounds(
     session: Session, user_id: UUID, now: datetime, partner_id: UUID | None = None
 ) -> None:
-    """Cancel the proposed and accepted rounds of `user_id`: all, or those with `partner_id`."""
+    """Cancel the proposed and accepted rounds of `user_id`: all, or those with `partner_id`.
+
+    Lock the pair first, or without `partner_id` call `lock_user_and_round_partners`.
+    """
     participant_ids = [user_id, partner_id] if partner_id else [user_id]
-    lock_users(session, *participant_ids)
-    round_ids = session.scalars(
-        select(Round.id).where(
+    for golf_round in load_cancelable_rounds(session, participant_ids, now):
+        cancel_round(session, user_id, golf_round.id, now)
+
+
+def lock_user_and_round_partners(session: Session, user_id: UUID, now: datetime) -> None:
+    """Lock `user_id` and the partners of their upcoming rounds, as a transaction's first locks.
+
+    Locking a partner later would break the id order, and deadlock with that pair's own writes.
+    """
+
+    def load_partner_ids() -> set[UUID]:
+        rounds = load_cancelable_rounds(session, [user_id], now)
+        return {rules.get_partner_id(golf_round, user_id) for golf_round in rounds}
+
+    while True:
+        with session.begin_nested() as savepoint:
+            partner_ids = load_partner_ids()
+            lock_users(session, user_id, *partner_ids)
+            if load_partner_ids() <= partner_ids:
+                return
+            # A round with another partner was proposed meanwhile. The rollback releases the locks.
+            savepoint.rollback()
+
+
+def load_cancelable_rounds(
+    session: Session, participant_ids: list[UUID], now: datetime
+) -> Sequence[Round]:
+    return session.scalars(
+        select(Round).where(
             *map(loaders.build_participant_filter, participant_ids),
             Round.state.in_(rules.SOURCE_STATES[RoundState.CANCELED]),
             Round.starts_at > now,
         )
     ).all()
-    for round_id in round_ids:
-        cancel_round(session, user_id, round_id, now)
 
 
 def lock_round(session: Session, user_id: UUID, round_id: UUID) -> Round:
