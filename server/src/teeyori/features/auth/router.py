@@ -1,8 +1,11 @@
-from fastapi import APIRouter, Request, Response, status
+from concurrent.futures import ThreadPoolExecutor
+
+from fastapi import APIRouter, Depends, Request, Response, status
 from fastapi.concurrency import run_in_threadpool
 
 from teeyori.core.dependencies import AppContext, RequestLanguage
 from teeyori.core.errors import UnavailableError
+from teeyori.core.threads import run_in_executor
 from teeyori.features.auth import codes, service, sessions
 from teeyori.features.auth.mail import build_code_mail
 from teeyori.features.auth.rate_limits import CODES_PER_IP_ADDRESS, SIGN_INS_PER_IP_ADDRESS
@@ -16,6 +19,15 @@ from teeyori.features.auth.schemas import (
 )
 
 router = APIRouter(prefix="/auth", tags=["auth"])
+# Bounds the cores that password hashing takes. A waiting request holds no thread.
+password_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="password-hashing")
+
+
+def enforce_sign_in_limit(request: Request, context: AppContext) -> None:
+    context.rate_limiter.enforce(SIGN_INS_PER_IP_ADDRESS, get_ip_address(request))
+
+
+SIGN_IN_LIMIT = Depends(enforce_sign_in_limit)
 
 
 @router.post("/code", status_code=status.HTTP_202_ACCEPTED, response_class=Response)
@@ -35,25 +47,24 @@ async def send_code(
         raise
 
 
-@router.post("/signup", status_code=status.HTTP_201_CREATED)
-def sign_up(body: SignUpRequest, request: Request, context: AppContext) -> TokenPair:
+@router.post("/signup", status_code=status.HTTP_201_CREATED, dependencies=[SIGN_IN_LIMIT])
+async def sign_up(body: SignUpRequest, context: AppContext) -> TokenPair:
     """Create an account for an adult who has received the code."""
-    context.rate_limiter.enforce(SIGN_INS_PER_IP_ADDRESS, get_ip_address(request))
-    return service.sign_up(context, body)
+    return await run_in_executor(password_executor, service.sign_up, context, body)
 
 
-@router.post("/login")
-def sign_in(body: SignInRequest, request: Request, context: AppContext) -> TokenPair:
+@router.post("/login", dependencies=[SIGN_IN_LIMIT])
+async def sign_in(body: SignInRequest, context: AppContext) -> TokenPair:
     """Sign in with a password or a code. A moderator needs both."""
-    context.rate_limiter.enforce(SIGN_INS_PER_IP_ADDRESS, get_ip_address(request))
-    return service.sign_in(context, body)
+    if body.password is None:
+        return await run_in_threadpool(service.sign_in, context, body)
+    return await run_in_executor(password_executor, service.sign_in, context, body)
 
 
-@router.post("/password-reset")
-def reset_password(body: PasswordResetRequest, request: Request, context: AppContext) -> TokenPair:
+@router.post("/password-reset", dependencies=[SIGN_IN_LIMIT])
+async def reset_password(body: PasswordResetRequest, context: AppContext) -> TokenPair:
     """Replace a member's password, sign out every device, and sign in this one."""
-    context.rate_limiter.enforce(SIGN_INS_PER_IP_ADDRESS, get_ip_address(request))
-    return service.reset_password(context, body)
+    return await run_in_executor(password_executor, service.reset_password, context, body)
 
 
 @router.post("/refresh")
