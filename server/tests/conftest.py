@@ -1,5 +1,7 @@
 """The application under test. Each test has its own database, data directory and clock."""
 
+from contextlib import ExitStack
+from datetime import UTC, datetime
 from functools import partial
 
 import pytest
@@ -12,6 +14,7 @@ from teeyori.main import create_app
 from tests.support import accounts
 from tests.support.databases import open_test_databases
 from tests.support.fakes import ManualClock, RecordingMailSender, RecordingPushSender
+from tests.support.processes import run_server_process
 from tests.support.publisher import RecordingPublisher
 from tests.support.settings import build_settings
 from tests.support.sockets import SocketClient, serve_in_thread
@@ -39,6 +42,14 @@ def settings(tmp_path, test_databases):
 @pytest.fixture
 def clock():
     return ManualClock()
+
+
+@pytest.fixture
+def start_server(settings, clock):
+    """Return a function that runs `teeyori serve` on this test's data, with the system clock."""
+    clock.set(datetime.now(UTC))
+    with ExitStack() as stack:
+        yield lambda **variables: stack.enter_context(run_server_process(settings, **variables))
 
 
 @pytest.fixture
@@ -131,10 +142,10 @@ def server_url(app):
 
 
 @pytest.fixture
-def connect_socket(server_url):
+def connect_socket_to():
     socket_clients = []
 
-    def connect(access_token):
+    def connect(server_url, access_token):
         socket_client = SocketClient(server_url, access_token)
         socket_clients.append(socket_client)
         return socket_client
@@ -142,3 +153,8 @@ def connect_socket(server_url):
     yield connect
     for socket_client in socket_clients:
         socket_client.disconnect()
+
+
+@pytest.fixture
+def connect_socket(server_url, connect_socket_to):
+    return partial(connect_socket_to, server_url)

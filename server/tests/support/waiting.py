@@ -6,12 +6,12 @@ TIMEOUT_SECONDS = 20
 POLL_INTERVAL_SECONDS = 0.005
 
 
-def wait_until(condition, description):
+def wait_until(condition, description, timeout_seconds=TIMEOUT_SECONDS):
     """Poll `condition` and return its first truthy result."""
-    deadline = time.monotonic() + TIMEOUT_SECONDS
+    deadline = time.monotonic() + timeout_seconds
     while not (result := condition()):
         if time.monotonic() > deadline:
-            raise TimeoutError(f"waited {TIMEOUT_SECONDS} seconds for {description}")
+            raise TimeoutError(f"waited {timeout_seconds} seconds for {description}")
         time.sleep(POLL_INTERVAL_SECONDS)
     return result
 

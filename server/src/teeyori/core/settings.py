@@ -6,6 +6,8 @@ from pydantic import Field, PositiveFloat, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
+REDIS_TIMEOUT_SECONDS = 2
+
 
 class Settings(BaseSettings):
     """Configuration, read from environment variables with the prefix `TEEYORI_`."""
@@ -22,6 +24,8 @@ class Settings(BaseSettings):
     # Shorter than the app's 10-second request timeout, so that the app receives the 503.
     database_timeout_seconds: PositiveFloat = 8
     redis_url: str | None = Field(default=None, pattern=r"^rediss?://", repr=False)
+    # The comma-separated addresses or networks whose `X-Forwarded-For` header is accepted.
+    trusted_proxies: str = "127.0.0.1,::1"
     smtp_host: str = "localhost"
     smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
