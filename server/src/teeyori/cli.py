@@ -1,6 +1,9 @@
 """The operator's commands."""
 
 import logging
+import sqlite3
+from importlib.util import find_spec
+from pathlib import Path
 from typing import Annotated, NoReturn
 
 import typer
@@ -8,12 +11,16 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from teeyori.adapters.bundle import create_production_adapters
+from teeyori.backup import create_backup
 from teeyori.core.errors import DomainError
+from teeyori.core.logs import configure_logging
 from teeyori.core.settings import Settings
 from teeyori.features.auth.schemas import Credentials
 from teeyori.features.auth.service import save_moderator
 from teeyori.main import create_app, run_server
 from teeyori.migrations.runner import has_pending_migrations, migrate_database
+
+logger = logging.getLogger(__name__)
 
 app = typer.Typer(
     help="The Teeyori server. Settings are environment variables with the prefix TEEYORI_.",
@@ -43,7 +50,8 @@ def serve(
     """Serve the API, the chat sockets and the moderator console."""
     settings = load_settings()
     require_migrated_database(settings)
-    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+    configure_logging()
+    logger.info("starting on %s, port %d", host, port)
     run_server(create_app(settings, create_production_adapters(settings)), host, port)
 
 
@@ -64,9 +72,29 @@ def create_moderator(email: str) -> None:
     typer.echo(f"{credentials.email} can sign in at /console/.")
 
 
+@app.command()
+def backup(directory: Annotated[Path, typer.Argument(help="A new or empty directory.")]) -> None:
+    """Copy the SQLite database and the photos, without ID images. The server can keep running."""
+    settings = load_settings()
+    if settings.get_database_url().get_backend_name() != "sqlite":
+        exit_with_error(
+            "this command backs up only SQLite. For PostgreSQL, run `pg_dump --format=custom`,"
+            " and then copy media/photos from TEEYORI_DATA_DIRECTORY"
+        )
+    if not Path(str(settings.get_database_url().database)).is_file():
+        exit_with_error(f"the database {settings.get_database_url()} does not exist")
+    if any(directory.glob("*")):
+        exit_with_error(f"directory {directory} is not empty")
+    try:
+        create_backup(settings, directory)
+    except (OSError, sqlite3.Error) as error:
+        exit_with_error(f"the backup to {directory} failed: {error}")
+    typer.echo(f"The backup is in {directory}.")
+
+
 def load_settings() -> Settings:
     try:
-        return Settings()
+        settings = Settings()
     except ValidationError as error:
         exit_with_error(
             *(
@@ -74,6 +102,14 @@ def load_settings() -> Settings:
                 for item in error.errors()
             )
         )
+    require_cluster_extra(settings)
+    return settings
+
+
+def require_cluster_extra(settings: Settings) -> None:
+    uses_postgresql = settings.get_database_url().get_backend_name() == "postgresql"
+    if (uses_postgresql or settings.redis_url) and not all(map(find_spec, ("psycopg", "redis"))):
+        exit_with_error("PostgreSQL and Redis need the extra `cluster`: install teeyori[cluster]")
 
 
 def require_migrated_database(settings: Settings) -> None:

@@ -9,18 +9,21 @@ from teeyori.core.console_files import ConsoleFiles
 from teeyori.core.context import Context
 from teeyori.core.database import Database
 from teeyori.core.error_handlers import register_error_handlers
+from teeyori.core.logs import RequestLogMiddleware
 from teeyori.core.openapi import ERROR_RESPONSES, Application, get_operation_id
 from teeyori.core.publisher import Publisher
 from teeyori.core.rate_limiter import RateLimiter
 from teeyori.core.scheduler import run_scheduler
 from teeyori.core.settings import Settings
-from teeyori.core.socket_server import create_socket_server
+from teeyori.core.socket_server import MAXIMUM_PACKET_BYTES, create_socket_server
 from teeyori.features.registry import JOBS, ROUTERS, SOCKET_HANDLER_REGISTRARS
 
 # The upload route sets its own, larger limit.
 MAXIMUM_BODY_BYTES = 64 * 1024
 # Longer than a proxy's usual 60, so that the proxy never reuses a connection that is closing.
 KEEP_ALIVE_SECONDS = 75
+# Without a limit, one stalled upload would prevent the exit.
+SHUTDOWN_TIMEOUT_SECONDS = 25
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
@@ -55,15 +58,26 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
 
 def run_server(app: FastAPI, host: str, port: int) -> None:
-    """Serve `app` and run the scheduled jobs until SIGINT or SIGTERM."""
+    """Serve `app` and run the scheduled jobs until SIGINT or SIGTERM.
+
+    Either signal lets the requests in progress finish. SIGTERM does not wait for a running job.
+    """
     with run_scheduler(app.state.context, JOBS):
         uvicorn.run(
-            app,
+            # Outside the application's own middleware, which sends the 413 and 500 responses.
+            RequestLogMiddleware(app),
             host=host,
             port=port,
+            # Overrides `WEB_CONCURRENCY`, which some hosting platforms set.
+            workers=1,
+            forwarded_allow_ips=app.state.context.settings.trusted_proxies,
+            timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
             timeout_keep_alive=KEEP_ALIVE_SECONDS,
             # Uvicorn's access log includes the query string, and so the signature of a photo URL.
             access_log=False,
+            log_config=None,
+            # Socket.IO checks its own limit only after Uvicorn has buffered the whole message.
+            ws_max_size=MAXIMUM_PACKET_BYTES,
             # Compression costs each socket far more memory than its short messages save.
             ws_per_message_deflate=False,
         )

@@ -1,23 +1,8 @@
+import sys
+
 import pytest
-from typer.testing import CliRunner
 
-from teeyori import cli
 from tests.support.auth import EMAIL, PASSWORD, get_account, sign_in
-from tests.support.settings import SECRET_KEY
-
-
-@pytest.fixture
-def run_command(settings):
-    def run(*arguments, password=None, **variables):
-        environment = {
-            "TEEYORI_SECRET_KEY": SECRET_KEY,
-            "TEEYORI_DATA_DIRECTORY": str(settings.data_directory),
-            "TEEYORI_DATABASE_URL": settings.database_url,
-        }
-        typed_text = password and f"{password}\n{password}\n"
-        return CliRunner().invoke(cli.app, arguments, typed_text, environment | variables)
-
-    return run
 
 
 @pytest.fixture
@@ -50,6 +35,15 @@ def test_serve_refuses_an_unmigrated_database(run_command, tmp_path):
 
     assert result.exit_code == 1
     assert "run `teeyori migrate`" in result.stderr
+
+
+def test_redis_setting_without_its_package_names_the_extra(run_command, monkeypatch):
+    monkeypatch.setitem(sys.modules, "redis", None)
+
+    result = run_command("migrate", TEEYORI_REDIS_URL="redis://redis.invalid")
+
+    assert result.exit_code == 1
+    assert "teeyori[cluster]" in result.stderr
 
 
 def test_migrate_creates_the_database_in_a_new_data_directory(run_command, tmp_path):

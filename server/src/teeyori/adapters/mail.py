@@ -48,7 +48,9 @@ class SmtpMailSender:
                     start_tls=settings.smtp_security == "starttls",
                 )
         except (aiosmtplib.SMTPException, OSError) as error:
-            logger.exception("SMTP server %s:%d failed", settings.smtp_host, settings.smtp_port)
+            # The text of a reply can quote the recipient, so only its code is logged.
+            reply_code = error.code if isinstance(error, aiosmtplib.SMTPResponseException) else None
+            logger.exception("SMTP server %s failed, reply code %s", settings.smtp_host, reply_code)
             raise UnavailableError(
                 "mail_unavailable", "the SMTP server is unreachable or refused the message"
             ) from error

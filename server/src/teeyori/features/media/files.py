@@ -2,7 +2,7 @@
 
 from base64 import urlsafe_b64encode
 
-from cryptography.fernet import Fernet
+from cryptography.fernet import Fernet, InvalidToken
 
 from teeyori.adapters.media_storage import ID_IMAGE_DIRECTORY, PHOTO_DIRECTORY
 from teeyori.core.context import Context
@@ -25,10 +25,10 @@ def write_upload_files(context: Context, upload: Upload, contents: dict[ImageSiz
 def read_upload_file(context: Context, upload: Upload, size: ImageSize) -> bytes:
     try:
         content = context.adapters.media_storage.read_file(build_path(upload, size))
-    except FileNotFoundError as error:
-        # Expected after a restore, because backups contain no ID images.
+        return build_cipher(context).decrypt(content) if upload.is_id_image else content
+    except (FileNotFoundError, InvalidToken) as error:
+        # Expected for an ID image after a restore from a backup, or a change of the secret key.
         raise ImageNotFoundError(upload.key) from error
-    return build_cipher(context).decrypt(content) if upload.is_id_image else content
 
 
 def delete_upload_files(context: Context, upload: Upload) -> None:
