@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Tag, Text } from '../../../components';
+import { Button, Gradient, Icon, Tag, Text } from '../../../components';
 import { formatDay } from '../../../i18n';
 import { openExternalUrl } from '../../../routes/externalUrls';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { getJapanDay } from '../../../utils/days';
 import { MONTH_COUNTS } from '../offers';
 import { getDisplayState } from '../subscription';
-import { PremiumHero } from './PremiumHero';
 
 const STATE_TONES = {
   active: 'success',
@@ -26,12 +25,16 @@ export function CurrentPlanCard({ subscription }) {
 
   return (
     <View aria-live="polite">
-      <PremiumHero
-        isCompact
-        title={t('planName', { monthCount: MONTH_COUNTS[plan] })}
-        right={<Tag isSmall variant={STATE_TONES[state]} label={t(`states.${state}.label`)} />}
-        style={styles.hero}
-      />
+      <View style={styles.header}>
+        <Gradient />
+        <View style={styles.planName}>
+          <Icon name="crown" color="onFill" />
+          <Text role="heading" variant="subtitle" color="onFill" style={styles.title}>
+            {t('planName', { monthCount: MONTH_COUNTS[plan] })}
+          </Text>
+        </View>
+        <Tag isSmall variant={STATE_TONES[state]} label={t(`states.${state}.label`)} />
+      </View>
       <View style={styles.details}>
         <View style={styles.explanation}>
           <Text variant="label">{t(`states.${state}.title`, { day })}</Text>
@@ -42,7 +45,7 @@ export function CurrentPlanCard({ subscription }) {
         {managementUrl !== null && (
           <Button
             isCompact
-            variant={state === 'past_due' ? 'primary' : 'tinted'}
+            variant="tinted"
             icon="open-in-new"
             label={t('manage.action')}
             onPress={() => openExternalUrl(managementUrl, t('manage.failure'))}
@@ -54,7 +57,20 @@ export function CurrentPlanCard({ subscription }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  hero: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.gutter,
+    borderTopLeftRadius: radii.photo,
+    borderTopRightRadius: radii.photo,
+    overflow: 'hidden',
+  },
+  planName: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexShrink: 1 },
   details: {
     gap: spacing.md,
     padding: spacing.lg,

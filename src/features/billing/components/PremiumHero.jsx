@@ -5,44 +5,31 @@ import { Gradient, Text } from '../../../components';
 import { radii, spacing } from '../../../theme';
 
 const WINDOW_HEIGHT_RATIO = 0.19;
-const COMPACT_HEIGHT = 96;
+const MIN_LARGE_TITLE_WIDTH = 375;
 
 export function useHeroHeight() {
   return Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
 }
 
-export function PremiumHero({ title, right, isCompact = false, style }) {
-  const fullHeight = useHeroHeight();
+export function PremiumHero({ title }) {
+  const minHeight = useHeroHeight();
+  const hasLargeTitle = useWindowDimensions().width >= MIN_LARGE_TITLE_WIDTH;
 
   return (
-    <View style={[styles.hero, { minHeight: isCompact ? COMPACT_HEIGHT : fullHeight }, style]}>
+    <View style={[styles.hero, { minHeight }]}>
       <Image aria-hidden source={images.sunsetFlag} style={styles.image} />
-      <Gradient variant="scrim" style={styles.scrim} />
       <View style={styles.caption}>
-        <Text role="heading" variant="title" color="onFill" style={styles.title}>
+        <Gradient variant="scrim" />
+        <Text role="heading" variant={hasLargeTitle ? 'title' : 'subtitle'} color="onFill">
           {title}
         </Text>
-        {right}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    justifyContent: 'flex-end',
-    padding: spacing.lg,
-    borderRadius: radii.photo,
-    overflow: 'hidden',
-  },
-  image: { position: 'absolute', inset: 0, width: 'auto', height: 'auto' },
-  scrim: { top: '35%' },
-  caption: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
-  title: { flexShrink: 1 },
+  hero: { justifyContent: 'flex-end', borderRadius: radii.photo, overflow: 'hidden' },
+  image: { position: 'absolute', width: '100%', height: '100%' },
+  caption: { paddingHorizontal: spacing.lg, paddingTop: 40, paddingBottom: spacing.md },
 });

@@ -11,7 +11,7 @@ export function PurchaseConfirmationSheet({ isOpen, isVerified, onClose, onConti
       isOpen={isOpen}
       onClose={onClose}
       label={t('confirmation.title')}
-      footer={<Button label={t('common:actions.continue')} onPress={onContinue} />}
+      footer={<Button label={t('confirmation.action')} onPress={onContinue} />}
     >
       <PremiumHero title={t('confirmation.title')} />
       <Text color="textMuted">

@@ -8,21 +8,17 @@ import { CurrentPlanCard } from './CurrentPlanCard';
 import { PremiumBenefits } from './PremiumBenefits';
 import { PremiumHero } from './PremiumHero';
 
-/** The member's plan or the benefits of one, and whatever else prevents sending. */
+/** What precedes the plans. The verification notice replaces the hero, so that they stay visible. */
 export function SubscriptionOverview({ subscription, verification, onOpenVerification }) {
   const { t } = useTranslation('billing');
+  const state = getDisplayState(subscription);
   const hasPlan = getCurrentPlan(subscription) !== null;
-  const hasExpired = getDisplayState(subscription) === 'expired';
   const isVerified = verification === 'approved';
   const verificationKey = verification === 'pending' ? 'inReview' : 'required';
 
   return (
     <>
-      {hasPlan ? (
-        <CurrentPlanCard subscription={subscription} />
-      ) : (
-        <PremiumHero title={t('headline')} isCompact={hasExpired || !isVerified} />
-      )}
+      {isVerified && !hasPlan && <PremiumHero title={t('headline')} />}
       {!isVerified && (
         <Notice
           tone="warning"
@@ -33,7 +29,9 @@ export function SubscriptionOverview({ subscription, verification, onOpenVerific
           onAction={onOpenVerification}
         />
       )}
-      {hasExpired && (
+      {hasPlan && <CurrentPlanCard subscription={subscription} />}
+      {state === 'none' && <PremiumBenefits />}
+      {state === 'expired' && (
         <Notice
           title={t('states.expired.title', {
             day: formatDay(getJapanDay(subscription.currentPeriodEnd), 'long'),
@@ -41,7 +39,6 @@ export function SubscriptionOverview({ subscription, verification, onOpenVerific
           message={t('states.expired.message')}
         />
       )}
-      {!hasPlan && <PremiumBenefits />}
     </>
   );
 }
