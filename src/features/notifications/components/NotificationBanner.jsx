@@ -16,6 +16,7 @@ const TONES_BY_EVENT = {
   round_accepted: 'success',
   round_reminder: 'success',
   round_declined: 'warning',
+  round_withdrawn: 'warning',
   round_canceled: 'warning',
   verification_approved: 'success',
   verification_rejected: 'warning',
