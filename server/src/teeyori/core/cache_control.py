@@ -1,0 +1,21 @@
+from starlette.datastructures import MutableHeaders
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+
+class CacheControlMiddleware:
+    """Adds `Cache-Control: no-store` to each response that has no such header.
+
+    Without it, the HTTP cache of iOS or of a browser may write tokens, messages and profiles to
+    disk, where they outlast the sign-out.
+    """
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_cache_control(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self._app(scope, receive, send_with_cache_control)
