@@ -1,6 +1,6 @@
 /** Reads and edits the cached lists of public profiles: candidates and likes. */
 import { buildPagesUpdater } from './pagedQuery';
-import { queryClient } from './queryClient';
+import { applyConfirmedChange, queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 const LIST_KEYS = [queryKeys.candidates, queryKeys.likes];
@@ -21,15 +21,6 @@ export function findDeckKeys(userId) {
     .getQueriesData({ queryKey: queryKeys.candidates })
     .filter(([, list]) => findProfileInList(list, userId))
     .map(([queryKey]) => queryKey);
-}
-
-/**
- * Applies a change that the server has confirmed to the queries under `queryKey`. It first awaits
- * their fetches in progress, whose results can predate the change.
- */
-export async function applyConfirmedChange(queryKey, updater) {
-  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
-  queryClient.setQueriesData({ queryKey }, updater);
 }
 
 export async function removeListedProfile(userId) {

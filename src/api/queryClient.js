@@ -54,6 +54,15 @@ export async function reloadQueries(queryKey) {
   await queryClient.invalidateQueries({ queryKey });
 }
 
+/**
+ * Applies a change that the server has confirmed to the queries under `queryKey`. It first awaits
+ * their fetches in progress, whose results can predate the change.
+ */
+export async function applyConfirmedChange(queryKey, updater) {
+  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
+  queryClient.setQueriesData({ queryKey }, updater);
+}
+
 /** Writes the cache to storage now. Automatic writes are delayed by up to one second. */
 export function saveQueryCache(appVersion) {
   return persistQueryClientSave({

@@ -7,8 +7,8 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 
 import { createLike, createSkip, deleteSkip } from '../../api/likes';
 import { buildPagesUpdater } from '../../api/pagedQuery';
-import { applyConfirmedChange, findDeckKeys, removeListedProfile } from '../../api/profileLists';
-import { queryClient, reloadQueries } from '../../api/queryClient';
+import { findDeckKeys, removeListedProfile } from '../../api/profileLists';
+import { applyConfirmedChange, queryClient, reloadQueries } from '../../api/queryClient';
 import { mutationKeys, queryKeys } from '../../api/queryKeys';
 import { showErrorToast } from '../../components';
 import { usePlatform } from '../../platform';
