@@ -60,7 +60,7 @@ export function CandidateDetails({ profile, similarities }) {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.xs, padding: 18 },
+  details: { gap: spacing.xs, padding: spacing.lg },
   compact: { gap: 2, padding: 14 },
   scrim: { top: -72 },
   compactScrim: { top: -spacing.xxl },

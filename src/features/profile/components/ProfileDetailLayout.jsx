@@ -21,7 +21,7 @@ export function ProfileDetailLayout({ title, photos, actions, headerRight, onBac
   const isFocused = useIsFocused();
   const photoHeight = Math.round(useWindowDimensions().height * PHOTO_HEIGHT_RATIO);
   const [isPhotoVisible, setIsPhotoVisible] = useState(true);
-  const isPhotoUnderStatusBar = isPhotoVisible && insets.top > 0;
+  const isPhotoUnderStatusBar = photos.length > 0 && isPhotoVisible && insets.top > 0;
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isPhotoVisible ? 0 : 1, { duration: 150 }),
   }));
