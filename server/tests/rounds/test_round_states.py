@@ -32,15 +32,27 @@ def test_new_state_is_emitted_to_both_members(
     assert publisher.get_payloads(invitee.id, "round:updated")[-1]["state"] == state
 
 
-@pytest.mark.parametrize(("action", "state"), ACTION_STATES.items())
+@pytest.mark.parametrize(
+    ("action", "event"),
+    [("accept", "round_accepted"), ("decline", "round_declined"), ("cancel", "round_withdrawn")],
+)
 def test_repeated_action_notifies_the_partner_once(
-    client, publisher, proposer, invitee, round_id, action, state
+    client, publisher, proposer, invitee, round_id, action, event
 ):
     for _ in range(2):
         change_round(client, invitee, round_id, action).raise_for_status()
 
     notifications = publisher.get_payloads(proposer.id, "notification:new")
-    assert [notification["event"] for notification in notifications] == ["match", f"round_{state}"]
+    assert [notification["event"] for notification in notifications] == ["match", event]
+
+
+def test_canceling_an_accepted_round_notifies_without_a_name(client, publisher, proposer, invitee):
+    round_id = create_accepted_round(client, proposer, invitee)
+
+    change_round(client, proposer, round_id, "cancel")
+
+    notification = publisher.get_payloads(invitee.id, "notification:new")[-1]
+    assert (notification["event"], notification["actorNickname"]) == ("round_canceled", None)
 
 
 @pytest.mark.parametrize(

@@ -13,6 +13,7 @@ PUSH_BODIES = {
         NotificationEvent.ROUND_ACCEPTED: "{name} accepted your invitation.",
         NotificationEvent.ROUND_DECLINED: "{name} declined your invitation.",
         # No name: a block, a suspension or an account deletion also cancels a round.
+        NotificationEvent.ROUND_WITHDRAWN: "A round invitation was canceled.",
         NotificationEvent.ROUND_CANCELED: "Your round was canceled.",
         NotificationEvent.ROUND_REMINDER: "Your round with {name} is coming up.",
         NotificationEvent.VERIFICATION_APPROVED: "Your identity is verified.",
@@ -25,6 +26,7 @@ PUSH_BODIES = {
         NotificationEvent.ROUND_PROPOSED: "{name}さんからラウンドのお誘いが届きました。",
         NotificationEvent.ROUND_ACCEPTED: "{name}さんとのラウンドが決まりました。",
         NotificationEvent.ROUND_DECLINED: "{name}さんは今回のお誘いを見送りました。",
+        NotificationEvent.ROUND_WITHDRAWN: "ラウンドのお誘いが取り消されました。",
         NotificationEvent.ROUND_CANCELED: "ラウンドがキャンセルされました。",
         NotificationEvent.ROUND_REMINDER: "{name}さんとのラウンドが近づいています。",
         NotificationEvent.VERIFICATION_APPROVED: "本人確認が完了しました。",

@@ -14,6 +14,7 @@ class NotificationEvent(StrEnum):
     ROUND_PROPOSED = "round_proposed"
     ROUND_ACCEPTED = "round_accepted"
     ROUND_DECLINED = "round_declined"
+    ROUND_WITHDRAWN = "round_withdrawn"
     ROUND_CANCELED = "round_canceled"
     ROUND_REMINDER = "round_reminder"
     VERIFICATION_APPROVED = "verification_approved"

@@ -23,11 +23,11 @@ from teeyori.features.rounds import calendars, loaders, rules
 from teeyori.features.rounds.schemas import RoundProposal
 from teeyori.models.rounds import Round, RoundState
 
-NOTIFICATION_EVENTS = {
-    RoundState.PROPOSED: NotificationEvent.ROUND_PROPOSED,
-    RoundState.ACCEPTED: NotificationEvent.ROUND_ACCEPTED,
-    RoundState.DECLINED: NotificationEvent.ROUND_DECLINED,
-    RoundState.CANCELED: NotificationEvent.ROUND_CANCELED,
+EVENTS_BY_TRANSITION = {
+    (RoundState.PROPOSED, RoundState.ACCEPTED): NotificationEvent.ROUND_ACCEPTED,
+    (RoundState.PROPOSED, RoundState.DECLINED): NotificationEvent.ROUND_DECLINED,
+    (RoundState.PROPOSED, RoundState.CANCELED): NotificationEvent.ROUND_WITHDRAWN,
+    (RoundState.ACCEPTED, RoundState.CANCELED): NotificationEvent.ROUND_CANCELED,
 }
 
 
@@ -55,7 +55,7 @@ def propose_round(
     session.add(golf_round)
     session.flush()
     append_message(session, membership, body="", client_id=uuid4(), now=now, round_id=golf_round.id)
-    queue_round_events(session, golf_round, user_id, now)
+    queue_round_events(session, golf_round, NotificationEvent.ROUND_PROPOSED, user_id, now)
     return golf_round
 
 
@@ -161,6 +161,7 @@ def lock_round(session: Session, user_id: UUID, round_id: UUID) -> Round:
 def set_round_state(
     session: Session, golf_round: Round, state: RoundState, actor_id: UUID, now: datetime
 ) -> None:
+    event = EVENTS_BY_TRANSITION[golf_round.state, state]
     golf_round.state = state
     day = get_japan_day(golf_round.starts_at)
     for user_id in (golf_round.proposer_id, golf_round.invitee_id):
@@ -168,10 +169,12 @@ def set_round_state(
             calendars.clear_day(session, user_id, day, today=get_japan_day(now))
         elif state == RoundState.CANCELED:
             calendars.restore_day(session, user_id, day, today=get_japan_day(now))
-    queue_round_events(session, golf_round, actor_id, now)
+    queue_round_events(session, golf_round, event, actor_id, now)
 
 
-def queue_round_events(session: Session, golf_round: Round, actor_id: UUID, now: datetime) -> None:
+def queue_round_events(
+    session: Session, golf_round: Round, event: NotificationEvent, actor_id: UUID, now: datetime
+) -> None:
     """Emit the round to both members, and notify the one who did not change it."""
     for user_id in (golf_round.proposer_id, golf_round.invitee_id):
         response = loaders.load_round_response(session, user_id, golf_round, now)
@@ -179,7 +182,7 @@ def queue_round_events(session: Session, golf_round: Round, actor_id: UUID, now:
     queue_notification(
         session,
         rules.get_partner_id(golf_round, actor_id),
-        NOTIFICATION_EVENTS[golf_round.state],
+        event,
         # A block, a suspension or a deletion also cancels a round, so a cancellation names nobody.
         actor_id=None if golf_round.state == RoundState.CANCELED else actor_id,
         match_id=golf_round.match_id,
