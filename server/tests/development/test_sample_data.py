@@ -4,6 +4,7 @@ from sqlalchemy import select
 from dev.billing.provider import FakeBillingProvider
 from dev.logins import MODERATOR_LOGIN, TEST_LOGINS
 from dev.seed import seed_database
+from teeyori.models.rounds import Round
 from teeyori.models.users import User
 from tests.support.accounts import build_bearer_headers
 
@@ -39,6 +40,14 @@ def test_member_logins_have_their_described_states(client, context):
         "Takumi": ("none", False),
         "Asuka": ("rejected", False),
     }
+
+
+def test_sample_data_has_an_open_invitation_and_an_accepted_round(clock, context):
+    seed_database(context)
+
+    with context.database.begin_read() as session:
+        states = session.scalars(select(Round.state).where(Round.starts_at > clock.now())).all()
+    assert sorted(states) == ["accepted", "proposed"]
 
 
 def test_database_with_a_member_is_not_seeded(context, create_member):
