@@ -5,6 +5,7 @@ import uvicorn
 from fastapi import FastAPI
 
 from teeyori.adapters.bundle import Adapters
+from teeyori.core.cache_control import CacheControlMiddleware
 from teeyori.core.console_files import ConsoleFiles
 from teeyori.core.context import Context
 from teeyori.core.database import Database
@@ -47,6 +48,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         redoc_url=None,
     )
     app.state.context = context
+    app.add_middleware(CacheControlMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
