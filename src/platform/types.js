@@ -78,14 +78,12 @@
  */
 
 /**
- * A remote image with a disk cache. Further `View` props (accessibility, `testID`) pass through.
+ * A remote image that covers its frame, with a disk cache. Further `View` props pass through.
  *
  * @typedef {object} CachedImageProps
  * @property {string} uri
  * @property {import('react-native').StyleProp<import('react-native').ImageStyle>} style
- * @property {'cover' | 'contain'} [resizeMode] Defaults to `cover`.
- * @property {() => void} [onLoad]
- * @property {() => void} [onError]
+ * @property {() => void} onError Called when the download fails.
  */
 
 /**

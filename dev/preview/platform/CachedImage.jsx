@@ -1,17 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 /** @param {import('../../../src/platform/types').CachedImageProps} props */
-export function CachedImage({ uri, style, resizeMode = 'cover', onLoad, onError, ...viewProps }) {
+export function CachedImage({ uri, style, onError, ...viewProps }) {
   return (
     <View {...viewProps} style={[styles.frame, style]}>
-      <img
-        className="system-image"
-        style={{ objectFit: resizeMode }}
-        src={uri}
-        alt=""
-        onLoad={onLoad}
-        onError={onError}
-      />
+      <img className="system-image" src={uri} alt="" onError={onError} />
     </View>
   );
 }

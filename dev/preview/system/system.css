@@ -2,6 +2,7 @@
   position: absolute;
   width: 100%;
   height: 100%;
+  object-fit: cover;
   pointer-events: none;
   user-select: none;
 }

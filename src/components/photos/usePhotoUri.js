@@ -2,8 +2,8 @@ import { useCallback } from 'react';
 
 import { usePlatform } from '../../platform';
 
-/** Return a function that resolves the server's relative photo URLs and leaves other URIs as they are. */
+/** Return a function that resolves a photo URL, which the server sends relative to the API. */
 export function usePhotoUri() {
   const { apiUrl } = usePlatform().config;
-  return useCallback((url) => (url.startsWith('/') ? `${apiUrl}${url}` : url), [apiUrl]);
+  return useCallback((url) => `${apiUrl}${url}`, [apiUrl]);
 }
