@@ -41,7 +41,6 @@ export function CodeInput({ value, onChangeText, hasError }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>
