@@ -46,8 +46,7 @@ async function printUrlsWhenReady() {
 
   App preview        http://localhost:${PREVIEW_PORT}/
   Moderator console  http://localhost:${API_PORT}/console/
-  API                http://localhost:${API_PORT}/
-  Metro              http://localhost:${METRO_PORT}/
+  Test logins        dev/README.md
 `);
 }
 
