@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 
-import { expect, goOffline, sendMessage, test } from './support';
+import { dropNextResponse, expect, goOffline, sendMessage, test } from './support';
 import { createMatchedPair, openConversation, submitMessage } from './support/chat';
 import { openSettings, pressRow, pressSheetButton } from './support/safety';
 
@@ -79,6 +79,19 @@ test('deleting the account returns to Welcome and revokes its tokens', async ({
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await expect(page.getByRole('button', { name: t('auth:signUp.action') })).toBeVisible();
   await expect(member.api.get('/me')).rejects.toThrow('401');
+});
+
+test('a deletion is confirmed although its response is lost', async ({
+  createMember,
+  openApp,
+  t,
+}) => {
+  const page = await openApp(await createMember());
+  await dropNextResponse(page, 'DELETE /me');
+
+  await deleteAccount(page, t);
+
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
 });
 
 test('the open conversation of the partner changes to "Deleted user" after a deletion', async ({

@@ -32,3 +32,16 @@ export async function failRoute(page, route, { status = 503, code = 'database_un
     isFailing = false;
   };
 }
+
+/** Lets the server process the next request to `route`, and discards its response. */
+export async function dropNextResponse(page, route) {
+  let isDropped = false;
+  await interceptRoute(page, route, async (interception) => {
+    if (isDropped) {
+      return interception.fallback();
+    }
+    isDropped = true;
+    await interception.fetch();
+    return interception.abort();
+  });
+}

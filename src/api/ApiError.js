@@ -41,3 +41,12 @@ export class ApiError extends Error {
     });
   }
 }
+
+/** Returns a rejection handler that ignores the error `code` and rethrows any other. */
+export function ignoreErrorCode(code) {
+  return (error) => {
+    if (error.code !== code) {
+      throw error;
+    }
+  };
+}

@@ -1,3 +1,4 @@
+import { ignoreErrorCode } from './ApiError';
 import { httpClient } from './httpClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -15,7 +16,7 @@ export function fetchAccountExport() {
   return httpClient.get('/me/export');
 }
 
-/** Also revokes every session of the account. */
+/** Also revokes every session of the account. A repeat succeeds. */
 export function deleteAccount() {
-  return httpClient.delete('/me');
+  return httpClient.delete('/me').catch(ignoreErrorCode('account_deleted'));
 }

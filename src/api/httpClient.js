@@ -9,6 +9,12 @@ import { ApiError } from './ApiError';
 export const REQUEST_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
+const SIGN_OUT_REASONS_BY_REFRESH_ERROR = {
+  invalid_token: 'expired',
+  account_suspended: 'suspended',
+  account_deleted: 'deleted',
+};
+
 export const axiosInstance = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
   // The API expects a list as a repeated parameter: `prefectures=13&prefectures=14`.
@@ -62,11 +68,11 @@ async function rotateTokens({ tokens, sessionId }) {
       useSessionStore.setState({ tokens: { accessToken, refreshToken } });
     }
   } catch (error) {
-    const isSuspended = error.code === 'account_suspended';
+    const signOutReason = SIGN_OUT_REASONS_BY_REFRESH_ERROR[error.code];
     if (error.status >= 500) {
       useConnectivityStore.setState({ isServerResponding: false });
-    } else if ((isSuspended || error.code === 'invalid_token') && isCurrentSession(sessionId)) {
-      endSession(isSuspended ? 'suspended' : 'expired');
+    } else if (signOutReason && isCurrentSession(sessionId)) {
+      endSession(signOutReason);
     }
     throw error;
   }

@@ -78,6 +78,7 @@ test('a 401 that arrives after the refresh causes no second refresh', async () =
 
 test.each([
   [401, 'invalid_token', 'expired'],
+  [401, 'account_deleted', 'deleted'],
   [403, 'account_suspended', 'suspended'],
 ])('a refresh that gets %i %s signs out as %s', async (status, code, signOutReason) => {
   startExpiredSession();

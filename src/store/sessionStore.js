@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 
 /**
- * `voluntary` is the member's own action; the other reasons are forced. `no_tokens` is a launch
- * without usable tokens.
+ * `voluntary` and `deleted` follow the member's own action; the other reasons are forced.
+ * `no_tokens` is a launch without usable tokens.
  *
- * @typedef {'voluntary' | 'expired' | 'suspended' | 'no_tokens'} SignOutReason
+ * @typedef {'voluntary' | 'deleted' | 'expired' | 'suspended' | 'no_tokens'} SignOutReason
  */
 
 export const useSessionStore = create(() => ({

@@ -9,12 +9,18 @@ from tests.support.rounds import create_accepted_round, get_round
 from tests.support.safety import delete_account, fetch_items
 
 
-def test_deletion_revokes_tokens(client, member):
+def test_deletion_revokes_the_access_token(client, member):
     delete_account(client, member)
 
-    refresh_response = client.post("/auth/refresh", json={"refreshToken": member.refresh_token})
     assert get_error(client.get("/me", headers=member.headers)) == (401, "invalid_token")
-    assert get_error(refresh_response) == (401, "invalid_token")
+
+
+def test_refresh_reports_the_deletion(client, member):
+    delete_account(client, member)
+
+    response = client.post("/auth/refresh", json={"refreshToken": member.refresh_token})
+
+    assert get_error(response) == (401, "account_deleted")
 
 
 def test_deletion_erases_the_credentials_and_birth_date(client, database, create_member):

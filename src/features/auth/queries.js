@@ -1,18 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { ignoreErrorCode } from '../../api/ApiError';
 import { requestCode, resetPassword, revokeSession, signIn, signUp } from '../../api/auth';
 import { endSession, startSession, useSessionStore } from '../../store/sessionStore';
 import { clearAuthFlow, useAuthFlowStore } from './store';
 
-async function ensureCodeIsSent({ email }) {
-  try {
-    await requestCode({ email });
-  } catch (error) {
-    // The code of an earlier request, less than a minute ago, is still valid.
-    if (error.code !== 'code_recently_sent') {
-      throw error;
-    }
-  }
+function ensureCodeIsSent({ email }) {
+  // The code of an earlier request, less than a minute ago, is still valid.
+  return requestCode({ email }).catch(ignoreErrorCode('code_recently_sent'));
 }
 
 /** Mails a code to `credentials.email`, and keeps `credentials` for the code screen. */

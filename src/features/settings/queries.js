@@ -34,11 +34,5 @@ export function useExportAccount() {
 }
 
 export function useDeleteAccount() {
-  return useMutation({
-    mutationFn: deleteAccount,
-    onSuccess: async () => {
-      await endSession('voluntary');
-      showToast(i18n.t('settings:deletion.done'));
-    },
-  });
+  return useMutation({ mutationFn: deleteAccount, onSuccess: () => endSession('deleted') });
 }

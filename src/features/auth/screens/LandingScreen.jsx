@@ -35,6 +35,7 @@ export function LandingScreen({ navigation }) {
         <Logo size={34} hasWordmark />
       </View>
       {signOutReason === 'suspended' && <SuspensionNotice />}
+      {signOutReason === 'deleted' && <Notice tone="success" title={t('errors.account_deleted')} />}
       {signOutReason === 'expired' && (
         <Notice
           tone="warning"

@@ -19,3 +19,8 @@ class InvalidCodeError(UnauthorizedError):
 class AccountSuspendedError(ForbiddenError):
     def __init__(self) -> None:
         super().__init__("account_suspended", "Account suspended")
+
+
+class AccountDeletedError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("account_deleted", "the account of the token is deleted")
