@@ -1,6 +1,6 @@
 /**
  * The cached messages of each match: pages of consecutive sequence numbers, newest first. Messages
- * never change, so a refetch requests only those that are newer than the cache.
+ * never change, so a refetch starts at the last cached one.
  */
 import { fetchMessages } from '../../api/matches';
 import { queryClient } from '../../api/queryClient';
@@ -14,12 +14,14 @@ function getQueryKey(matchId) {
   return [...queryKeys.messages, matchId];
 }
 
-function getLastSequence(page) {
-  return page?.items[0]?.sequence ?? 0;
+function getLastSequence(history) {
+  return history.pages[0].items[0]?.sequence ?? 0;
 }
 
-function isMessageCached({ matchId, sequence }) {
-  return getLastSequence(queryClient.getQueryData(getQueryKey(matchId))?.pages[0]) >= sequence;
+/** A copy from before the member's verification has no body, and does not count. */
+export function isMessageCached({ matchId, id, body }) {
+  const latestMessages = queryClient.getQueryData(getQueryKey(matchId))?.pages[0].items ?? [];
+  return latestMessages.some((message) => message.id === id && message.body === body);
 }
 
 function findReusablePage(matchId, cursor) {
@@ -33,7 +35,9 @@ function findReusablePage(matchId, cursor) {
 
 /** Extends `firstPage` with the messages after it. If those fill a page, they replace it. */
 async function fetchMissedMessages(matchId, firstPage, signal) {
-  const afterSequence = getLastSequence(firstPage);
+  const [lastMessage, ...earlierMessages] = firstPage.items;
+  // Fetch `lastMessage` again: a server that was restored from a backup reuses sequence numbers.
+  const afterSequence = lastMessage ? lastMessage.sequence - 1 : 0;
   const items = [];
   let cursor = null;
   do {
@@ -42,9 +46,13 @@ async function fetchMissedMessages(matchId, firstPage, signal) {
     cursor = page.nextCursor;
   } while (cursor && items.length < MAX_PAGE_SIZE);
 
-  return cursor
-    ? { items, nextCursor: cursor }
-    : { ...firstPage, items: [...items, ...firstPage.items] };
+  if (cursor) {
+    return { items, nextCursor: cursor };
+  }
+  if (lastMessage && lastMessage.id !== items.at(-1)?.id) {
+    return fetchMessages(matchId, { limit: PAGE_SIZE, signal });
+  }
+  return { ...firstPage, items: [...items, ...earlierMessages] };
 }
 
 function loadPage(matchId, cursor, signal) {
@@ -78,7 +86,7 @@ export async function prefetchHistory({ id, lastMessage }) {
 
 function appendIfConsecutive(message) {
   queryClient.setQueryData(getQueryKey(message.matchId), (history) => {
-    if (!history || message.sequence !== getLastSequence(history.pages[0]) + 1) {
+    if (!history || message.sequence !== getLastSequence(history) + 1) {
       return undefined;
     }
     const [firstPage, ...olderPages] = history.pages;

@@ -2,7 +2,7 @@ import { InfiniteQueryObserver } from '@tanstack/react-query';
 
 import { queryClient } from '../../api/queryClient';
 import { fakeApi } from '../../testing';
-import { addToHistory, buildHistoryOptions } from './messageHistory';
+import { addToHistory, buildHistoryOptions, prefetchHistory } from './messageHistory';
 import { serveConversation, storeNumberedMessages } from './testing';
 
 const MESSAGES_ROUTE = 'GET /matches/:matchId/messages';
@@ -30,7 +30,7 @@ test('pages through the whole history, oldest message first', async () => {
   expect(getMessages()).toEqual(server.messages);
 });
 
-test('a catch-up requests only the messages after the cached ones', async () => {
+test('a catch-up starts at the last cached message', async () => {
   const { server, observer, getMessages } = await observeHistory(130);
   await loadAllPages(observer);
   storeNumberedMessages(server, 2);
@@ -39,7 +39,7 @@ test('a catch-up requests only the messages after the cached ones', async () => 
   await observer.refetch();
 
   expect(fakeApi.getRequests(MESSAGES_ROUTE).slice(earlierRequestCount)).toMatchObject([
-    { query: { afterSequence: 130 } },
+    { query: { afterSequence: 129 } },
   ]);
   expect(getMessages()).toEqual(server.messages);
 });
@@ -57,6 +57,29 @@ test.each([51, 121, 200, 201])(
     expect(getMessages()).toEqual(server.messages);
   },
 );
+
+test.each([0, 2, 4])(
+  'a server that lost 2 messages in a restore and stored %i more replaces the history',
+  async (newMessageCount) => {
+    const { server, observer, getMessages } = await observeHistory(5);
+    server.messages.splice(-2);
+    storeNumberedMessages(server, newMessageCount);
+
+    await observer.refetch();
+
+    expect(getMessages()).toEqual(server.messages);
+  },
+);
+
+test('a prefetch replaces a message that was cached before verification', async () => {
+  const { server, getMessages } = await observeHistory(0);
+  const lastMessage = server.storeMessage();
+  await addToHistory({ ...lastMessage, body: null });
+
+  await prefetchHistory({ ...server.match, lastMessage });
+
+  expect(getMessages()).toEqual([lastMessage]);
+});
 
 test('adds a repeated message once', async () => {
   const { server, getMessages } = await observeHistory(1);

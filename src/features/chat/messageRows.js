@@ -1,4 +1,4 @@
-import { getJapanDay } from '../../utils/days';
+import { getJapanDay, getToday } from '../../utils/days';
 
 const GROUP_INTERVAL_MS = 5 * 60 * 1000;
 
@@ -24,7 +24,8 @@ export function buildMessageRows(storedMessages, unsentMessages, partnerReadSequ
     ...storedMessages,
     ...unsentMessages.filter((message) => !storedKeys.has(getKey(message))),
   ];
-  const days = messages.map((message) => getJapanDay(message.createdAt));
+  // An unsent message has no time until the server stores it.
+  const days = messages.map(({ createdAt }) => (createdAt ? getJapanDay(createdAt) : getToday()));
 
   return messages.map((message, index) => ({
     key: getKey(message),

@@ -1,4 +1,5 @@
 import { buildId } from '../../testing/factories';
+import { getToday } from '../../utils/days';
 import { buildMessageRows } from './messageRows';
 
 function buildMessages(...fieldSets) {
@@ -21,6 +22,14 @@ test('starts a new day at midnight in Japan', () => {
   const rows = buildMessageRows(messages, [], 0);
 
   expect(rows.map((row) => row.separatorDay)).toEqual(['2027-01-09', null, '2027-01-10']);
+});
+
+test('an unsent message belongs to today', () => {
+  const storedMessages = buildMessages({ createdAt: '2020-01-09T03:00:00Z' });
+
+  const rows = buildMessageRows(storedMessages, [{ senderId: 'misaki', clientId: buildId() }], 0);
+
+  expect(rows.map((row) => row.separatorDay)).toEqual(['2020-01-09', getToday()]);
 });
 
 test.each([

@@ -3,6 +3,8 @@ import { emitWithAck, onSocketEvent, reconnectSocket } from '../../api/socketCli
 import { generateUuid } from '../../utils/uuid';
 
 const RETRY_DELAY_MS = 3_000;
+// Each expiry of the access token causes a reconnection, which must not appear as a failure.
+const RECONNECTION_GRACE_PERIOD_MS = 3_000;
 
 /**
  * @typedef {object} UnsentMessage
@@ -10,7 +12,6 @@ const RETRY_DELAY_MS = 3_000;
  * @property {string} matchId
  * @property {string} senderId
  * @property {string} body
- * @property {string} createdAt
  * @property {string | null} refusal The server's reason. Only `retry` resends a refused message.
  */
 
@@ -30,7 +31,7 @@ export function openOutbox({ userId, storage, onChange, onAcknowledge, onError }
   const storageKey = `outbox:${userId}`;
   let nextMessage;
   let isOpen = true;
-  let retryTimer;
+  let timer;
   let lastUpdate = Promise.resolve();
   let lastFlush = Promise.resolve();
 
@@ -80,7 +81,7 @@ export function openOutbox({ userId, storage, onChange, onAcknowledge, onError }
       return false;
     }
     onAcknowledge(acknowledgement);
-    // After the member blocks the partner, no conversation remains in which to show a refusal.
+    // Without a match, no conversation exists in which to show a refusal.
     if (!error || reason === 'match_not_found') {
       await removeMessage(clientId);
     } else {
@@ -91,11 +92,11 @@ export function openOutbox({ userId, storage, onChange, onAcknowledge, onError }
 
   function scheduleRetry() {
     publishChange({ isWaiting: true });
-    retryTimer = setTimeout(flushMessages, RETRY_DELAY_MS);
+    timer = setTimeout(flushMessages, RETRY_DELAY_MS);
   }
 
   async function sendQueuedMessages() {
-    clearTimeout(retryTimer);
+    clearTimeout(timer);
     publishChange({ isWaiting: false });
     while (isOpen && nextMessage) {
       if (!(await sendMessage(nextMessage))) {
@@ -108,7 +109,7 @@ export function openOutbox({ userId, storage, onChange, onAcknowledge, onError }
   function handleSendError(error) {
     if (error.isConnectionError) {
       // The next `connect` event resumes sending.
-      publishChange({ isWaiting: true });
+      timer = setTimeout(() => publishChange({ isWaiting: true }), RECONNECTION_GRACE_PERIOD_MS);
     } else {
       onError(error);
       scheduleRetry();
@@ -125,14 +126,7 @@ export function openOutbox({ userId, storage, onChange, onAcknowledge, onError }
   return {
     /** Resolves when the message is in storage. */
     async enqueue(matchId, body) {
-      const message = {
-        clientId: generateUuid(),
-        matchId,
-        senderId: userId,
-        body,
-        createdAt: new Date().toISOString(),
-        refusal: null,
-      };
+      const message = { clientId: generateUuid(), matchId, senderId: userId, body, refusal: null };
       await updateMessages((messages) => [...messages, message]);
       flushMessages();
     },
@@ -145,12 +139,15 @@ export function openOutbox({ userId, storage, onChange, onAcknowledge, onError }
 
     discard: removeMessage,
 
+    discardMatch: (matchId) =>
+      updateMessages((messages) => messages.filter((message) => message.matchId !== matchId)),
+
     discardAll: () => updateMessages(() => []),
 
     /** Stops sending. The messages stay in storage. */
     close() {
       isOpen = false;
-      clearTimeout(retryTimer);
+      clearTimeout(timer);
       unsubscribe();
     },
   };

@@ -23,16 +23,17 @@ afterEach(() => closeFunctions.forEach((close) => close()));
 
 function openTestOutbox({ userId = 'misaki' } = {}) {
   const state = {};
+  const onChange = jest.fn((change) => Object.assign(state, change));
   const deliveredBodies = [];
   const outbox = openOutbox({
     userId,
     storage: appStorage,
-    onChange: (change) => Object.assign(state, change),
+    onChange,
     onAcknowledge: ({ message }) => message && deliveredBodies.push(message.body),
     onError: console.error,
   });
   closeFunctions.push(outbox.close);
-  return { outbox, state, deliveredBodies };
+  return { outbox, state, onChange, deliveredBodies };
 }
 
 function enqueueAll(outbox, bodies) {
@@ -97,6 +98,26 @@ test('resends by itself after a temporary failure', async () => {
   await waitFor(() => expect(deliveredBodies).toEqual(['A']));
 });
 
+test('a prompt reconnection is not reported as waiting', async () => {
+  failFirstSend({ error: 'temporary_failure', reason: 'invalid_token' });
+  const { outbox, onChange, deliveredBodies } = openTestOutbox();
+
+  await outbox.enqueue(MATCH_ID, 'A');
+
+  await waitFor(() => expect(deliveredBodies).toEqual(['A']));
+  expect(onChange).not.toHaveBeenCalledWith({ isWaiting: true });
+});
+
+test('a lasting disconnection is reported as waiting', async () => {
+  await fakeNetwork.setOnline(false);
+  await fakeSocket.disconnect();
+  const { outbox, state } = openTestOutbox();
+
+  await outbox.enqueue(MATCH_ID, 'A');
+
+  await waitFor(() => expect(state.isWaiting).toBe(true));
+});
+
 test('a refused message stays, and does not block later messages', async () => {
   failFirstSend({ error: 'closed' });
   const { outbox, state, deliveredBodies } = openTestOutbox();
@@ -107,7 +128,7 @@ test('a refused message stays, and does not block later messages', async () => {
   expect(deliveredBodies).toEqual(['B']);
 });
 
-test('drops a message to a member whom the sender has blocked', async () => {
+test('drops a message whose match does not exist', async () => {
   failFirstSend({ error: 'not_allowed', reason: 'match_not_found' });
   const { outbox, state } = openTestOutbox();
 

@@ -6,20 +6,30 @@ import { useCurrentUser } from '../../api/useCurrentUser';
 import { usePlatform } from '../../platform';
 import { onSignOut } from '../../store/sessionStore';
 import { appStorage } from '../../store/storage';
-import { addToHistory } from './messageHistory';
+import { addToHistory, isMessageCached } from './messageHistory';
 import { openOutbox } from './outbox';
 import { useOutboxStore } from './store';
 
+async function addAcknowledgedMessage(message) {
+  useOutboxStore.setState(({ acknowledgedMessages }) => ({
+    acknowledgedMessages: [...acknowledgedMessages.filter(({ id }) => id !== message.id), message],
+  }));
+  await addToHistory(message);
+  useOutboxStore.setState(({ acknowledgedMessages }) => ({
+    acknowledgedMessages: acknowledgedMessages.filter((item) => !isMessageCached(item)),
+  }));
+}
+
 function handleAcknowledgement({ message }) {
   if (message) {
-    addToHistory(message);
+    addAcknowledgedMessage(message);
   } else {
     // A refusal means that the cached send restrictions are out of date.
     queryClient.invalidateQueries({ queryKey: queryKeys.matches });
   }
 }
 
-/** Keeps the signed-in member's outbox open. Only a voluntary sign-out discards its messages. */
+/** Keeps the signed-in member's outbox open. Its messages survive a forced sign-out. */
 export function useOutboxLifecycle() {
   const userId = useCurrentUser().id;
   const { crashReporter } = usePlatform();
@@ -33,7 +43,9 @@ export function useOutboxLifecycle() {
       onError: crashReporter.reportError,
     });
     useOutboxStore.setState({ outbox });
-    const unsubscribe = onSignOut((reason) => reason === 'voluntary' && outbox.discardAll());
+    const unsubscribe = onSignOut(
+      (reason) => ['voluntary', 'deleted'].includes(reason) && outbox.discardAll(),
+    );
 
     return () => {
       unsubscribe();

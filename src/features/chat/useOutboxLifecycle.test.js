@@ -7,6 +7,7 @@ import { renderConversation, serveConversation, submitMessage } from './testing'
 test.each([
   { action: 'keeps', reason: 'expired', expectedBodies: ['Before', 'After'] },
   { action: 'discards', reason: 'voluntary', expectedBodies: ['After'] },
+  { action: 'discards', reason: 'deleted', expectedBodies: ['After'] },
 ])('the sign-out reason $reason $action unsent messages', async ({ reason, expectedBodies }) => {
   const server = serveConversation();
   const { user } = await renderConversation(server);

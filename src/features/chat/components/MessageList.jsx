@@ -7,7 +7,7 @@ import { IconButton } from '../../../components';
 import { radii, shadows, spacing } from '../../../theme';
 import { buildMessageRows } from '../messageRows';
 import { useMessageHistory } from '../queries';
-import { useUnsentMessages } from '../store';
+import { useAcknowledgedMessages, useUnsentMessages } from '../store';
 import { useEndAnchor } from '../useEndAnchor';
 import { useOlderMessages } from '../useOlderMessages';
 import { useReadReceipt } from '../useReadReceipt';
@@ -22,20 +22,26 @@ export function MessageList({ match, RoundCard }) {
   const listRef = useRef(null);
   const { isNearEnd, listProps } = useEndAnchor(listRef);
   const historyQuery = useMessageHistory(match.id);
-  const storedMessages = historyQuery.data ?? NO_MESSAGES;
+  const history = historyQuery.data ?? NO_MESSAGES;
   const handleViewableItemsChanged = useOlderMessages(historyQuery);
+  const acknowledgedMessages = useAcknowledgedMessages(match.id, history.at(-1)?.sequence ?? 0);
   const unsentMessages = useUnsentMessages(match.id);
   const lastUnsentId = unsentMessages.at(-1)?.clientId;
   const rows = useMemo(
-    () => buildMessageRows(storedMessages, unsentMessages, match.partnerReadSequence),
-    [match.partnerReadSequence, storedMessages, unsentMessages],
+    () =>
+      buildMessageRows(
+        [...history, ...acknowledgedMessages],
+        unsentMessages,
+        match.partnerReadSequence,
+      ),
+    [acknowledgedMessages, history, match.partnerReadSequence, unsentMessages],
   );
   const renderRow = useCallback(
     ({ item }) => <MessageRow row={item} match={match} RoundCard={RoundCard} />,
     [match, RoundCard],
   );
 
-  useReadReceipt(match, storedMessages);
+  useReadReceipt(match, history);
 
   useEffect(() => {
     if (lastUnsentId) {

@@ -25,7 +25,7 @@ export function UnsentMessage({ message, isMatchClosed }) {
     outbox.discard(clientId).catch(showErrorToast);
   }
 
-  if (!refusal && !isWaiting) {
+  if (!refusal && !isWaiting && !isOffline) {
     return (
       <>
         <MessageBubble variant="own" body={body} senderName={t('message.you')} />

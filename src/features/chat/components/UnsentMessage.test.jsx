@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fakeNetwork, fakeSocket } from '../../../testing';
+import { fakeApi, fakeNetwork, fakeSocket } from '../../../testing';
 import { renderConversation, serveConversation, submitMessage } from '../testing';
 
 const PREMIUM_REFUSAL = { error: 'not_allowed', reason: 'premium_required' };
@@ -32,6 +32,18 @@ test('a lost acknowledgement leaves one row, one bubble and no failure mark', as
   expect(server.messages).toHaveLength(1);
   expect(screen.getAllByRole('article')).toHaveLength(1);
   expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
+});
+
+test('a sent message stays visible when the catch-up before it fails', async () => {
+  const server = serveConversation();
+  const { user } = await renderConversation(server);
+  fakeApi.failOn('GET /matches/:matchId/messages', 503, 'database_unavailable');
+  server.storeMessage({ body: 'Missed' });
+
+  await submitMessage(user, 'A');
+
+  expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
+  expect(screen.getByRole('article')).toHaveTextContent('A');
 });
 
 test('Retry offline explains that the message will be sent', async () => {

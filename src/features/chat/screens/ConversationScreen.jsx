@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { EmptyState, ErrorState, Header, Screen } from '../../../components';
+import { EmptyState, ErrorState, Header, Screen, showErrorToast } from '../../../components';
 import { ROUTES } from '../../../routes/names';
 import { RoundCard } from '../../rounds/components/RoundCard';
 import { RoundInvitationSheet } from '../../rounds/components/RoundInvitationSheet';
@@ -17,6 +17,7 @@ import { MessageList } from '../components/MessageList';
 import { SendRestrictionPanel } from '../components/SendRestrictionPanel';
 import { getPartnerName } from '../partner';
 import { useMatch } from '../queries';
+import { discardUnsentText } from '../store';
 
 export function ConversationScreen({ navigation, route }) {
   const { t } = useTranslation('chat');
@@ -25,6 +26,11 @@ export function ConversationScreen({ navigation, route }) {
 
   function openMatchList() {
     navigation.popTo(ROUTES.TABS, { screen: ROUTES.MATCH_LIST });
+  }
+
+  function handleBlocked() {
+    discardUnsentText(match.id).catch(showErrorToast);
+    openMatchList();
   }
 
   // The member has blocked the partner, so the cached conversation must not appear either.
@@ -46,7 +52,7 @@ export function ConversationScreen({ navigation, route }) {
     );
   }
   return (
-    <Conversation key={match.id} match={match} navigation={navigation} onBlocked={openMatchList} />
+    <Conversation key={match.id} match={match} navigation={navigation} onBlocked={handleBlocked} />
   );
 }
 

@@ -1,8 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { ROUTES } from '../../../routes/names';
-import { buildCurrentUser, fakeApi, fakeSocket, getCurrentRoute } from '../../../testing';
-import { buildClosedMatch, buildMatch, renderConversation, serveConversation } from '../testing';
+import {
+  buildCurrentUser,
+  fakeApi,
+  fakeSocket,
+  getCurrentRoute,
+  pressButton,
+} from '../../../testing';
+import { useOutboxStore } from '../store';
+import {
+  buildClosedMatch,
+  buildMatch,
+  renderConversation,
+  serveConversation,
+  submitMessage,
+} from '../testing';
 
 describe('header', () => {
   test('shows the shared days', async () => {
@@ -93,4 +106,19 @@ describe('read-only states', () => {
 
     expect(await screen.findByText('This conversation is no longer available')).toBeOnTheScreen();
   });
+});
+
+test('a block discards the unsent messages of the conversation', async () => {
+  const { user } = await renderConversation(serveConversation());
+  fakeApi.on('PUT /blocks/:userId', null);
+  fakeSocket.on('message:send', () => ({ error: 'closed' }));
+  await submitMessage(user, 'A');
+  await screen.findByText('Not sent: the conversation has ended');
+  await pressButton(user, 'More options');
+  await pressButton(user, 'Block');
+
+  const sheet = await screen.findByLabelText(/^Block Kenta/);
+  await user.press(within(sheet).getByRole('button', { name: 'Block' }));
+
+  await waitFor(() => expect(useOutboxStore.getState().messages).toEqual([]));
 });
