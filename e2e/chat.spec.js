@@ -1,4 +1,4 @@
-import { expect, goOffline, goOnline, sendMessage, test } from './support';
+import { expect, goOffline, goOnline, purchasePremium, sendMessage, test } from './support';
 import { createMatchedPair, openConversation, submitMessage } from './support/chat';
 
 /** Sends the messages "1" to `messageCount`, and returns their bodies. */
@@ -99,6 +99,25 @@ test('a conversation keeps its messages and continues across a server restart', 
   await goOnline(manPage);
 
   await expect.poll(() => readBubblesFromTop(manPage)).toEqual(['Before', 'During']);
+});
+
+test('premium that was bought after the last visit allows writing offline', async ({
+  createMember,
+  openApp,
+  t,
+}) => {
+  const { woman, man, match } = await createMatchedPair(createMember);
+  const page = await openApp(man);
+  await openConversation(page, t, 'Aoi');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await purchasePremium(man);
+  await sendMessage(woman, match.id, 'Where are you?');
+  await page.getByText('Where are you?').waitFor();
+  await goOffline(page);
+
+  await openConversation(page, t, 'Aoi');
+
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
 });
 
 test('a draft survives an app restart', async ({ createMember, openApp, t }) => {

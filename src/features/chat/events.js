@@ -11,8 +11,9 @@ import { useOutboxLifecycle } from './useOutboxLifecycle';
 
 const PREFETCHED_CONVERSATION_COUNT = 8;
 
-/** Caches the latest conversations, so that they can be read offline without an earlier visit. */
-function useConversationPrefetch() {
+/** Caches both lists and the latest conversations, so that they open offline without a visit. */
+function useMatchPrefetch() {
+  useMatchList('new');
   const { data: matches } = useMatchList('conversations');
   const isOffline = useIsOffline();
 
@@ -27,7 +28,7 @@ export function useChatEvents() {
   const userId = useCurrentUser().id;
 
   useOutboxLifecycle();
-  useConversationPrefetch();
+  useMatchPrefetch();
 
   useSocketEvent('match:new', () => reloadQueries(queryKeys.matches));
   useSocketEvent('match:closed', () => reloadQueries(queryKeys.matches));

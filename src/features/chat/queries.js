@@ -1,7 +1,8 @@
-import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { fetchMatch, fetchMatches, fetchUnreadCount } from '../../api/matches';
 import { usePagedQuery } from '../../api/pagedQuery';
+import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { buildHistoryOptions } from './messageHistory';
 import { useOutboxStore } from './store';
@@ -12,15 +13,26 @@ export const matchKeys = {
   unreadCount: [...queryKeys.matches, 'unreadCount'],
 };
 
+/** Keeps the conversations that are not open as current as their rows, for a later offline visit. */
+function updateInactiveDetails(page) {
+  for (const match of page.items) {
+    queryClient.setQueriesData(
+      { queryKey: [...matchKeys.details, match.id], type: 'inactive' },
+      match,
+    );
+  }
+  return page;
+}
+
 /** @param {'new' | 'conversations' | 'unacknowledged'} category */
 export function useMatchList(category) {
   return usePagedQuery({
     queryKey: [...matchKeys.lists, category],
-    fetchPage: (page) => fetchMatches(category, page),
+    fetchPage: (page) => fetchMatches(category, page).then(updateInactiveDetails),
   });
 }
 
-function findListedMatch(queryClient, matchId) {
+function findListedMatch(matchId) {
   return queryClient
     .getQueriesData({ queryKey: matchKeys.lists })
     .flatMap(([, list]) => list?.pages ?? [])
@@ -30,12 +42,10 @@ function findListedMatch(queryClient, matchId) {
 
 /** Starts from the row of a cached list, so that a conversation opens at once, also offline. */
 export function useMatch(matchId) {
-  const queryClient = useQueryClient();
-
   return useQuery({
     queryKey: [...matchKeys.details, matchId],
     queryFn: () => fetchMatch(matchId),
-    initialData: () => findListedMatch(queryClient, matchId),
+    initialData: () => findListedMatch(matchId),
     staleTime: 0,
   });
 }

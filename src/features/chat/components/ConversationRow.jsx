@@ -16,10 +16,14 @@ function usePreview({ id, lastMessage, partner, isClosed }) {
   if (isClosed) {
     return { text: t('restrictions.closed.title') };
   }
-  if (unsentMessage) {
-    const text = t('preview.unsent', { body: unsentMessage.body });
+  if (unsentMessage?.refusal) {
+    const text = t('preview.refused', { body: unsentMessage.body });
     return { text, icon: 'alert-circle', color: 'danger' };
   }
+  if (unsentMessage) {
+    return { text: t('preview.waiting', { body: unsentMessage.body }), icon: 'clock-outline' };
+  }
+  // An open match without a message is listed here only while the partner is suspended.
   if (!lastMessage) {
     return { text: t('restrictions.partner_unavailable.title') };
   }

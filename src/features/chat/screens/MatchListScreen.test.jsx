@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { Text } from '../../../components';
 import { ROUTES } from '../../../routes/names';
@@ -14,6 +14,7 @@ import {
 } from '../../../testing';
 import { useChatEvents } from '../events';
 import { useUnreadMessageCount } from '../queries';
+import { useOutboxStore } from '../store';
 import {
   buildClosedMatch,
   buildMatch,
@@ -47,6 +48,20 @@ test.each([
   serveMatches({ conversations: [buildConversation(messageFields)] });
 
   await renderMatchList();
+
+  expect(await screen.findByText(preview)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Waiting to send: Hello', () => new Promise(() => {})],
+  ['Not sent: Hello', () => ({ error: 'not_allowed', reason: 'premium_required' })],
+])('previews an unsent message as "%s"', async (preview, acknowledgeSend) => {
+  const match = buildConversation();
+  serveMatches({ conversations: [match] });
+  fakeSocket.on('message:send', acknowledgeSend);
+  await renderMatchList();
+
+  await act(() => useOutboxStore.getState().outbox.enqueue(match.id, 'Hello'));
 
   expect(await screen.findByText(preview)).toBeOnTheScreen();
 });
@@ -138,4 +153,16 @@ test('a recent conversation that was never opened is readable offline after a co
   await renderConversation(server, { platform });
 
   expect(await screen.findByText('Meet at the first tee')).toBeOnTheScreen();
+});
+
+test('a new match is listed offline without an earlier visit', async () => {
+  serveMatches({ new: [buildMatch()] });
+  const { platform } = await renderScreen(() => null, { currentUser, useEvents: useChatEvents });
+  await fakeSocket.waitForConnection();
+  await quitApp(platform);
+  await fakeNetwork.setOnline(false);
+
+  await renderScreen(MatchListScreen, { currentUser, platform });
+
+  expect(await screen.findByRole('button', { name: 'Kenta, new match' })).toBeOnTheScreen();
 });
