@@ -17,6 +17,13 @@ async function waitForPushToken(page) {
   return response.request().postDataJSON().token;
 }
 
+function pressSystemNotification(page) {
+  return page
+    .getByRole('region', { name: 'System notification' })
+    .getByText('Aoi sent you a message.')
+    .click();
+}
+
 const test = baseTest.extend({
   /** Ren's phone with its push token registered, and a function that sends him Aoi's message. */
   phone: async ({ createMember, openApp }, provide) => {
@@ -52,12 +59,21 @@ test('a system notification opens the conversation of its message', async ({
   await changeDeviceSettings(page, { isScreenLocked: true });
   await receiveMessage();
 
-  await page
-    .getByRole('region', { name: 'System notification' })
-    .getByText('Aoi sent you a message.')
-    .click();
+  await pressSystemNotification(page);
 
   await expect(page.getByRole('article')).toContainText('Tee time Saturday?');
+});
+
+test('a system notification closes the sheet that was open', async ({
+  phone: { page, receiveMessage },
+}) => {
+  await page.getByRole('button', { name: 'Filters', exact: true }).first().click();
+  await changeDeviceSettings(page, { isScreenLocked: true });
+  await receiveMessage();
+
+  await pressSystemNotification(page);
+
+  await expect(page.getByRole('dialog', { name: 'Filters' })).toBeHidden();
 });
 
 test('allowing notifications after the first like registers the device', async ({

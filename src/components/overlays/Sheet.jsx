@@ -1,4 +1,5 @@
-import { useContext, useId, useLayoutEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useId, useLayoutEffect } from 'react';
 
 import { SheetDispatchContext } from './SheetHost';
 
@@ -15,6 +16,9 @@ export function Sheet({ isOpen, ...panelProps }) {
 function SheetPortal(props) {
   const id = useId();
   const dispatch = useContext(SheetDispatchContext);
+  // Undefined for a sheet that belongs to no screen.
+  const navigation = useContext(NavigationContext);
+  const { onClose } = props;
 
   useLayoutEffect(() => {
     dispatch({ type: 'render', id, props });
@@ -23,6 +27,9 @@ function SheetPortal(props) {
   useLayoutEffect(() => {
     return () => dispatch({ type: 'close', id });
   }, [dispatch, id]);
+
+  // A notification can open another screen, which the sheet would otherwise cover.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   return null;
 }

@@ -13,7 +13,12 @@ export function openDestination({ type, matchId }) {
   if (matchId) {
     navigationRef.navigate(ROUTES.CONVERSATION, { matchId });
   } else if (type === 'like') {
-    navigationRef.dispatch(StackActions.popTo(ROUTES.TABS, { screen: ROUTES.LIKE_LIST }));
+    navigationRef.dispatch(
+      StackActions.popTo(ROUTES.TABS, {
+        screen: ROUTES.LIKE_LIST,
+        params: { direction: 'received' },
+      }),
+    );
   } else if (type === 'verification') {
     navigationRef.navigate(ROUTES.VERIFICATION);
   }

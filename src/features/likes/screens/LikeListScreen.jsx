@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,9 +8,10 @@ import { spacing } from '../../../theme';
 import { LikeGrid } from '../components/LikeGrid';
 import { useReceivedLikeCount } from '../queries';
 
-export function LikeListScreen({ navigation }) {
+export function LikeListScreen({ navigation, route }) {
   const { t } = useTranslation('likes');
-  const [direction, setDirection] = useState('received');
+  // A route parameter, so that the notification of a like can select Received.
+  const direction = route.params?.direction ?? 'received';
   const receivedCount = useReceivedLikeCount();
 
   return (
@@ -25,7 +25,7 @@ export function LikeListScreen({ navigation }) {
             { value: 'sent', label: t('sent') },
           ]}
           value={direction}
-          onChange={setDirection}
+          onChange={(value) => navigation.setParams({ direction: value })}
         />
       </View>
       <LikeGrid

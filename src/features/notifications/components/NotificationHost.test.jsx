@@ -100,7 +100,10 @@ describe('in the foreground', () => {
       type: 'like',
       event: 'like',
       matchId: null,
-      route: { name: ROUTES.TABS, params: { screen: ROUTES.LIKE_LIST } },
+      route: {
+        name: ROUTES.TABS,
+        params: { screen: ROUTES.LIKE_LIST, params: { direction: 'received' } },
+      },
     },
     {
       type: 'message',
