@@ -37,19 +37,20 @@ export function usePlanOffers() {
   });
 }
 
-/** A purchase that the store has accepted is confirmed only when the server reports premium. */
+/** A purchase that the store has accepted is confirmed only when the server reports its plan. */
 export function usePurchase() {
   const { billing, haptics } = usePlatform();
   const mutation = useMutation({
     mutationFn: (plan) => billing.purchase(plan).catch(throwBillingError),
   });
   const isPaid = mutation.data === 'purchased';
+  const isApplied = (status) => status?.plan === mutation.variables && status.hasPremium;
   const { data: subscription } = useQuery({
     ...subscriptionOptions,
     refetchInterval: ({ state }) =>
-      isPaid && !state.data?.hasPremium ? CONFIRMATION_POLL_INTERVAL_MS : false,
+      isPaid && !isApplied(state.data) ? CONFIRMATION_POLL_INTERVAL_MS : false,
   });
-  const isConfirmed = isPaid && subscription.hasPremium;
+  const isConfirmed = isPaid && isApplied(subscription);
 
   useEffect(() => {
     if (isConfirmed) {

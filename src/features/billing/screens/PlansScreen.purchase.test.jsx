@@ -67,6 +67,15 @@ test('a subscriber can switch to another plan', async () => {
   expect(billing.purchase).toHaveBeenCalledWith('month12');
 });
 
+test('a switch is not confirmed while the server reports the previous plan', async () => {
+  const { user } = await renderPlans({ subscription: buildSubscription() });
+  await user.press(await screen.findByRole('radio', { name: /^12 months/ }));
+
+  await pressButton(user, 'Switch for ¥20,400');
+
+  expect(await screen.findByText('Confirming your payment')).toBeOnTheScreen();
+});
+
 test('an expired plan can be bought again', async () => {
   await renderPlans({ subscription: buildSubscription({ state: 'expired', hasPremium: false }) });
 
