@@ -13,14 +13,9 @@ from dev.billing.provider import FakeBillingProvider
 from teeyori.adapters.billing import BillingEventType
 from teeyori.core.dependencies import AppContext
 from teeyori.core.errors import NotFoundError
-from teeyori.core.schemas import ResponseModel
 from teeyori.features.auth.dependencies import CurrentMember
 
 router = APIRouter(prefix="/dev/billing", include_in_schema=False)
-
-
-class RestoreResult(ResponseModel):
-    is_restored: bool
 
 
 async def get_fake_provider(context: AppContext) -> FakeBillingProvider:
@@ -40,16 +35,12 @@ def pay_checkout(checkout_id: str, provider: FakeProvider, context: AppContext) 
     deliver_event(context, provider.complete_checkout(checkout_id))
 
 
-@router.post("/restore")
+@router.post("/restore", status_code=HTTPStatus.NO_CONTENT)
 def restore_purchase(
     current_user: CurrentMember, provider: FakeProvider, context: AppContext
-) -> RestoreResult:
-    """Deliver the member's last event again. A purchase is restored if paid time remains."""
-    last_event = provider.find_last_member_event(current_user.id)
-    if last_event is None:
-        return RestoreResult(is_restored=False)
-    deliver_event(context, last_event)
-    return RestoreResult(is_restored=context.clock.now() < last_event.current_period_end)
+) -> None:
+    if last_event := provider.find_last_member_event(current_user.id):
+        deliver_event(context, last_event)
 
 
 @router.post("/events", status_code=HTTPStatus.NO_CONTENT)
