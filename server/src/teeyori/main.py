@@ -17,6 +17,7 @@ from teeyori.core.rate_limiter import RateLimiter
 from teeyori.core.scheduler import run_scheduler
 from teeyori.core.settings import Settings
 from teeyori.core.socket_server import MAXIMUM_PACKET_BYTES, create_socket_server
+from teeyori.features.availability.jobs import refresh_expired_calendars
 from teeyori.features.registry import JOBS, ROUTERS, SOCKET_HANDLER_REGISTRARS
 
 # The upload route sets its own, larger limit.
@@ -64,6 +65,7 @@ def run_server(app: FastAPI, host: str, port: int) -> None:
 
     Either signal lets the requests in progress finish. SIGTERM does not wait for a running job.
     """
+    refresh_expired_calendars(app.state.context)
     with run_scheduler(app.state.context, JOBS):
         uvicorn.run(
             # Outside the application's own middleware, which sends the 413 and 500 responses.

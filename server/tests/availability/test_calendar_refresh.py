@@ -1,8 +1,11 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
+import uvicorn
 from sqlalchemy import select
 
+from teeyori import main
 from teeyori.features.availability.jobs import refresh_old_calendars
 from teeyori.models.availability import Availability
 from tests.support.availability import mark_day
@@ -51,6 +54,21 @@ def test_masks_stay_valid_for_33_days_without_the_job(client, clock, viewer, can
     mark_day(client, candidate, last_overlap_day)
 
     clock.advance(days=33)
+
+    assert get_candidate_ids(client, viewer, requireAvailabilityOverlap=True) == [candidate.id]
+
+
+def test_expired_masks_are_rebuilt_before_the_server_listens(
+    app, client, clock, monkeypatch, viewer, candidate
+):
+    last_overlap_day = TODAY + timedelta(days=34 + 29)
+    mark_day(client, viewer, last_overlap_day)
+    mark_day(client, candidate, last_overlap_day)
+    clock.advance(days=34)
+    monkeypatch.setattr(main, "JOBS", [])
+    monkeypatch.setattr(uvicorn, "run", Mock())
+
+    main.run_server(app, "127.0.0.1", 0)
 
     assert get_candidate_ids(client, viewer, requireAvailabilityOverlap=True) == [candidate.id]
 
