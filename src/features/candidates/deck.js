@@ -1,17 +1,16 @@
 /** The top card, and the one that a swipe uncovers. */
 export const RENDERED_CARD_COUNT = 2;
+export const DECK_SIZE = 20;
 
 /**
- * Returns `pinnedProfiles` in their order and with their latest data, followed by the rest of
- * `rankedProfiles`. A pinned profile that is no longer ranked stays only with `keepsUnranked`.
+ * Returns the profiles of `renderedIds` in that order, then the rest of the top `DECK_SIZE` of
+ * `candidates`. A rendered member who is not among `candidates` is dropped.
  */
-export function mergeRanking({ pinnedProfiles, rankedProfiles, keepsUnranked }) {
-  const rankedById = new Map(rankedProfiles.map((profile) => [profile.userId, profile]));
-  const pinnedIds = pinnedProfiles.map(({ userId }) => userId);
+export function buildDeck(candidates, renderedIds) {
   return [
-    ...pinnedProfiles
-      .filter(({ userId }) => keepsUnranked || rankedById.has(userId))
-      .map((profile) => rankedById.get(profile.userId) ?? profile),
-    ...rankedProfiles.filter(({ userId }) => !pinnedIds.includes(userId)),
+    ...renderedIds.flatMap((renderedId) =>
+      candidates.filter(({ userId }) => userId === renderedId),
+    ),
+    ...candidates.slice(0, DECK_SIZE).filter(({ userId }) => !renderedIds.includes(userId)),
   ];
 }

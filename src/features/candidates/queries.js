@@ -1,15 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { fetchCandidates } from '../../api/candidates';
 import { usePagedQuery } from '../../api/pagedQuery';
 import { queryClient } from '../../api/queryClient';
 import { mutationKeys, queryKeys } from '../../api/queryKeys';
-import { mergeRanking, RENDERED_CARD_COUNT } from './deck';
+import { buildDeck, DECK_SIZE, RENDERED_CARD_COUNT } from './deck';
 
-const DECK_SIZE = 20;
 const REFILL_THRESHOLD = 10;
+// Exceeds the rendered cards, because swipes continue while a fetch is in progress.
+const PINNED_CARD_COUNT = 10;
 
 function buildDeckKey(searchParams) {
   return [...queryKeys.candidates, searchParams];
@@ -19,25 +20,23 @@ export function includesDeck(deckKeys, searchParams) {
   return deckKeys.map(hashKey).includes(hashKey(buildDeckKey(searchParams)));
 }
 
-/** Fetches the top of the ranking, and keeps the cards on screen in their positions. */
-async function fetchDeck(searchParams, { signal, mountTime }) {
-  const { items } = await fetchCandidates({ ...searchParams, limit: DECK_SIZE }, { signal });
-  const hasMore = items.length === DECK_SIZE;
+function getTopCachedIds(searchParams, cardCount) {
+  const profiles = queryClient.getQueryData(buildDeckKey(searchParams))?.pages[0].items ?? [];
+  return profiles.slice(0, cardCount).map(({ userId }) => userId);
+}
 
-  const { data, dataUpdatedAt } = queryClient.getQueryState(buildDeckKey(searchParams));
+/** Fetches the top of the ranking, and keeps the cards on screen in their positions. */
+async function fetchDeck(searchParams, { signal }) {
+  const pinnedIds = getTopCachedIds(searchParams, PINNED_CARD_COUNT);
+  const { items } = await fetchCandidates(
+    { ...searchParams, limit: DECK_SIZE, pinnedIds },
+    { signal },
+  );
+
   // A card with a pending decision is hidden, but still precedes the rendered cards in the cache.
   const hiddenCardCount = queryClient.isMutating({ mutationKey: mutationKeys.decisions });
-  const cachedProfiles = data?.pages[0].items ?? [];
-  return {
-    hasMore,
-    items: mergeRanking({
-      pinnedProfiles: cachedProfiles.slice(0, hiddenCardCount + RENDERED_CARD_COUNT),
-      rankedProfiles: items,
-      // A partial ranking omits members who were only outranked. A deck from an earlier launch is
-      // exempt, because it would otherwise keep a suspended or hidden member indefinitely.
-      keepsUnranked: hasMore && dataUpdatedAt >= mountTime,
-    }),
-  };
+  const renderedIds = getTopCachedIds(searchParams, hiddenCardCount + RENDERED_CARD_COUNT);
+  return { hasMore: items.length >= DECK_SIZE, items: buildDeck(items, renderedIds) };
 }
 
 function selectDeck({ pages }) {
@@ -49,10 +48,9 @@ function selectDeck({ pages }) {
  * skips exclude members from the ranking, so a refetch refills the deck.
  */
 export function useDeck(searchParams) {
-  const [mountTime] = useState(Date.now);
   const query = usePagedQuery({
     queryKey: buildDeckKey(searchParams),
-    fetchPage: ({ signal }) => fetchDeck(searchParams, { signal, mountTime }),
+    fetchPage: ({ signal }) => fetchDeck(searchParams, { signal }),
     select: selectDeck,
     staleTime: 0,
   });

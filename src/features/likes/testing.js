@@ -20,7 +20,9 @@ export function serveProfiles(profiles) {
   }
 
   fakeApi.on('GET /candidates', ({ query }) => ({
-    items: listMembers('none', 'likes_you').slice(0, query.limit),
+    items: listMembers('none', 'likes_you').filter(
+      ({ userId }, index) => index < query.limit || query.pinnedIds.includes(userId),
+    ),
   }));
   fakeApi.on('GET /profiles/:userId', ({ params }) => getMember(params.userId));
   fakeApi.on('GET /likes', ({ query }) =>

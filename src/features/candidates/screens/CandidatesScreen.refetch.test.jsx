@@ -77,10 +77,10 @@ test('keeps the top card when a full response no longer reaches its rank', async
   expect(await findTopCard(first)).toBeOnTheScreen();
 });
 
-test('drops the top card when the complete ranking no longer has it', async () => {
-  serveProfiles([first, second]);
+test('drops the top card when its member is no longer a candidate', async () => {
+  serveProfiles(candidates);
   await renderCandidates();
-  serveProfiles([second]);
+  serveProfiles(candidates.slice(1));
 
   await startBackgroundRefetch();
 

@@ -1,5 +1,6 @@
 from datetime import date
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import Field
 
@@ -16,6 +17,7 @@ from teeyori.features.profiles.schemas import (
 from teeyori.models.profiles import Gender, Purpose, SkillLevel
 
 MAX_FILTER_AGE = 80
+MAX_PINNED_ID_COUNT = 10
 
 FilterAge = Annotated[int, Field(ge=MINIMUM_AGE, le=MAX_FILTER_AGE)]
 
@@ -40,6 +42,11 @@ class CandidateQuery(RequestModel):
         default=None, description="One of the caller's marked days in the next 30 days."
     )
     limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAXIMUM_PAGE_SIZE)
+    pinned_ids: list[UUID] = Field(
+        default_factory=list,
+        max_length=MAX_PINNED_ID_COUNT,
+        description="Members to append if they are still candidates but rank below `limit`.",
+    )
 
 
 class CandidateList(ResponseModel):

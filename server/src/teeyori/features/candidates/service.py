@@ -30,22 +30,44 @@ from teeyori.models.profiles import Profile
 def rank_candidates(
     session: Session, viewer_id: UUID, query: CandidateQuery, now: datetime
 ) -> list[UUID]:
-    """Return the best `query.limit` candidates by score, then latest activity, then id."""
+    """Return the best `query.limit` candidates by score, then latest activity, then id.
+
+    The other candidates among `query.pinned_ids` follow them.
+    """
     today = get_japan_day(now)
     viewer = session.get_one(Profile, viewer_id)
     viewer_slots = load_slots_by_day(session, viewer_id, today, get_last_overlap_day(today))
     validate_query(query, viewer_slots)
     parameters = build_ranking_parameters(viewer, viewer_slots, query, now)
 
+    top_ids = load_top_ids(session, parameters, viewer_slots)
+    unranked_ids = [user_id for user_id in query.pinned_ids if user_id not in top_ids]
+    return top_ids + filter_candidate_ids(session, parameters, unranked_ids)
+
+
+def load_top_ids(
+    session: Session, parameters: RankingParameters, viewer_slots: Mapping[date, Slot]
+) -> list[UUID]:
     rows = list(session.execute(RANKING_STATEMENT, vars(narrow_to_nearest_group(parameters))))
-    if len(rows) == query.limit:
+    if len(rows) == parameters.limit:
         parameters = require_overlap(parameters, viewer_slots, rows[-1].overlap_count + 1)
     if parameters.min_overlap_count <= len(viewer_slots):
         rows += session.execute(RANKING_STATEMENT, vars(parameters))
 
-    rows.sort(key=lambda row: (-row.score, now - row.last_active_at, row.user_id))
+    rows.sort(key=lambda row: (-row.score, parameters.now - row.last_active_at, row.user_id))
     distinct_ids = dict.fromkeys(row.user_id for row in rows)
-    return list(distinct_ids)[: query.limit]
+    return list(distinct_ids)[: parameters.limit]
+
+
+def filter_candidate_ids(
+    session: Session, parameters: RankingParameters, user_ids: list[UUID]
+) -> list[UUID]:
+    """Return those of `user_ids` that pass the filters and exclusions, in the same order."""
+    if not user_ids:
+        return []
+    statement = RANKING_STATEMENT.where(Profile.user_id.in_(user_ids)).limit(None)
+    candidate_ids = set(session.scalars(statement, vars(parameters)))
+    return [user_id for user_id in user_ids if user_id in candidate_ids]
 
 
 def narrow_to_nearest_group(parameters: RankingParameters) -> RankingParameters:
