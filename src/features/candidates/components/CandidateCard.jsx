@@ -6,12 +6,14 @@ import { IconButton, Photo, Tag } from '../../../components';
 import { formatDetails, formatList } from '../../../i18n';
 import { radii, shadows, sizes, spacing } from '../../../theme';
 import { formatSharedDays, listSimilarities } from '../rankReasons';
+import { useSearchStore } from '../store';
 import { CandidateDetails } from './CandidateDetails';
 
 export function CandidateCard({ profile, isDisabled, onPress, onReport }) {
   const { t } = useTranslation('candidates');
   const { nickname, age } = profile;
-  const sharedDays = formatSharedDays(profile.overlappingDays);
+  const selectedDay = useSearchStore((state) => state.selectedDay);
+  const sharedDays = formatSharedDays(profile.overlappingDays, selectedDay);
   const similarities = formatDetails(listSimilarities(profile, useCurrentUser().profile));
   const labelParts = [
     t('common:member.nameWithAge', { nickname, age }),

@@ -10,21 +10,32 @@ import {
   renderScreen,
 } from '../../../testing';
 import { serveProfiles } from '../../likes/testing';
+import { useSearchStore } from '../store';
 import { buildCandidates, findTopCard, renderCandidates, waitForIdleQueries } from '../testing';
 import { CandidatesScreen } from './CandidatesScreen';
 
 describe('a card', () => {
+  const overlappingDays = [
+    { day: '2027-01-16', slot: 'full' },
+    { day: '2027-01-17', slot: 'am' },
+    { day: '2027-01-23', slot: 'pm' },
+  ];
+
   test('names the first shared day and counts the others', async () => {
-    const overlappingDays = [
-      { day: '2027-01-16', slot: 'full' },
-      { day: '2027-01-17', slot: 'am' },
-      { day: '2027-01-23', slot: 'pm' },
-    ];
     serveProfiles([buildPublicProfile({ overlappingDays })]);
 
     await renderCandidates();
 
     expect(await screen.findByText('You’re both free Sat 16 +2')).toBeOnTheScreen();
+  });
+
+  test('names the selected day instead of an earlier shared day', async () => {
+    serveProfiles([buildPublicProfile({ overlappingDays })]);
+    useSearchStore.setState({ selectedDay: '2027-01-23' });
+
+    await renderCandidates();
+
+    expect(await screen.findByText('You’re both free Sat 23 +2')).toBeOnTheScreen();
   });
 
   test.each([
