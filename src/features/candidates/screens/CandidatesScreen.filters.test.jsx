@@ -100,6 +100,18 @@ test('Apply refreshes the deck when no filter changed', async () => {
   expect(await findTopCard(candidate)).toBeOnTheScreen();
 });
 
+test('Apply refreshes the deck when a change was reverted', async () => {
+  const [candidate] = buildCandidates(1);
+  const { user } = await openFilters();
+  await user.press(screen.getByRole('radio', { name: 'Men' }));
+  await user.press(screen.getByRole('radio', { name: 'Everyone' }));
+  serveProfiles([candidate]);
+
+  await user.press(screen.getByRole('button', { name: 'Apply' }));
+
+  expect(await findTopCard(candidate)).toBeOnTheScreen();
+});
+
 test('the header names the prefectures and counts the active filters', async () => {
   useSearchStore.setState({
     filters: { ...UNRESTRICTED_FILTERS, gender: 'man', prefectures: ['13', '12'] },

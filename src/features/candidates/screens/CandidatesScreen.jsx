@@ -53,7 +53,7 @@ export function CandidatesScreen({ navigation }) {
   function applyFilters(nextFilters) {
     setIsFilterSheetOpen(false);
     setFilters(nextFilters);
-    if (nextFilters === filters) {
+    if (JSON.stringify(nextFilters) === JSON.stringify(filters)) {
       deckQuery.refetch();
     }
   }
