@@ -10,8 +10,8 @@ const PROFILE_TAB_KEYS = [
   queryKeys.posts,
   queryKeys.subscription,
 ];
-// These show the member's own nickname and photo, or are ranked by prefecture and level.
-const DEPENDENT_KEYS = [queryKeys.candidates, queryKeys.posts, queryKeys.profiles];
+// These show the member's own nickname and photo.
+const DEPENDENT_KEYS = [queryKeys.posts, queryKeys.profiles];
 
 function invalidateKeys(queryClient, keys) {
   return Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
@@ -28,6 +28,8 @@ export function useSaveProfile() {
       await queryClient.cancelQueries({ queryKey: queryKeys.me });
       queryClient.setQueryData(queryKeys.me, (user) => user && { ...user, profile });
       invalidateKeys(queryClient, DEPENDENT_KEYS);
+      // A refetch would keep the top cards, which were ranked by the previous prefecture and level.
+      queryClient.resetQueries({ queryKey: queryKeys.candidates });
     },
     meta: { hasErrorToast: false },
   });

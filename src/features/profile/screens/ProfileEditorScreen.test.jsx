@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { queryClient } from '../../../api/queryClient';
+import { queryKeys } from '../../../api/queryKeys';
 import { ROUTES } from '../../../routes/names';
 import {
   buildCurrentUser,
+  buildPage,
+  buildPublicProfile,
   buildTimeoutError,
   enterText,
   fakeApi,
@@ -46,6 +50,21 @@ test('closes without a question after a save', async () => {
 
   expect(await screen.findByText('Profile saved')).toBeOnTheScreen();
   expect(getCurrentRoute().name).toBe(ROUTES.TABS);
+});
+
+test('discards the candidates that were ranked for the previous profile', async () => {
+  const view = await renderEditor();
+  queryClient.setQueryData(queryKeys.candidates, {
+    pages: [buildPage([buildPublicProfile()])],
+    pageParams: [null],
+  });
+  fakeApi.on('PUT /me/profile', view.currentUser.profile);
+  await view.user.press(screen.getByRole('radio', { name: /^Advanced/ }));
+
+  await pressButton(view.user, 'Save');
+  await screen.findByText('Profile saved');
+
+  expect(queryClient.getQueryData(queryKeys.candidates)).toBeUndefined();
 });
 
 test('keeps the typed text when the save fails', async () => {
