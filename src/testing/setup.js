@@ -13,7 +13,8 @@ jest.mock('socket.io-client', () => ({ io: require('./fakeSocket').createClientS
 
 axiosInstance.defaults.adapter = handleRequest;
 
-// The query cache notifies components from a timer, which can fire between a test's steps.
+// The query cache notifies components from a timer. act() completes the resulting renders and
+// effects at once, so that no assertion runs between them.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
 // Jest leaves timers running after a test file. A sheet's closing timer would then fail the next
