@@ -105,6 +105,15 @@ test('offers no retry for a file that is not an image', async () => {
   expect(screen.queryByRole('button', { name: /^Retry/ })).toBeNull();
 });
 
+test('names the size limit for a file that exceeds it', async () => {
+  fakeApi.failOn('POST /media', 413);
+  const view = await renderScreen(PostPhotos);
+
+  await pickLibraryImages(view);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/up to 25 MB/);
+});
+
 test('removes a photo and deletes its temporary file', async () => {
   acceptUploads();
   const view = await renderScreen(PostPhotos);
