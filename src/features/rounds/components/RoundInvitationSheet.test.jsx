@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '../../../routes/names';
 import { fakeApi, fakeNetwork, fakeSocket, navigateTo, pressButton } from '../../../testing';
@@ -136,6 +136,18 @@ test('keeps the values when the tee time has passed', async () => {
 
   expect(await screen.findByText('That tee time has already passed.')).toBeOnTheScreen();
   expectFilledFields();
+});
+
+test('clears the error of a past tee time when the day changes', async () => {
+  const { user } = await renderInvitation();
+  fakeApi.failOn(PROPOSAL_ROUTE, 422, 'tee_time_in_past', { teeTime: 'tee_time_in_past' });
+  await fillRequiredFields(user);
+  await pressButton(user, 'Send invitation');
+  await screen.findByText('That tee time has already passed.');
+
+  await user.press(screen.getByRole('radio', { name: /January 23/ }));
+
+  await waitFor(() => expect(screen.queryAllByRole('alert')).toEqual([]));
 });
 
 test('keeps the values when the match has an open proposal', async () => {

@@ -23,7 +23,12 @@ export function ScheduleFields({ control, sharedDays }) {
   const { t, i18n } = useTranslation('rounds', { keyPrefix: 'invitation' });
   const { DateTimePicker } = usePlatform();
   const { fontScale } = useWindowDimensions();
-  const { field: day, fieldState: dayState } = useController({ control, name: 'day' });
+  const { field: day, fieldState: dayState } = useController({
+    control,
+    name: 'day',
+    // Another day also clears the server's error that `teeTime` has passed.
+    rules: { deps: 'teeTime' },
+  });
   const { field: teeTime, fieldState: teeTimeState } = useController({ control, name: 'teeTime' });
   const [pickerMode, setPickerMode] = useState(null);
   const hasSharedDays = sharedDays.length > 0;
