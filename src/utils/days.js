@@ -21,6 +21,11 @@ export function parseDay(day) {
   return dayjs.utc(day);
 }
 
+/** Return the Unix time in milliseconds at which the clock in Japan shows `time` (`HH:MM`) on `day`. */
+export function getJapanInstant(day, time) {
+  return dayjs.utc(`${day}T${time}`).subtract(JAPAN_OFFSET_HOURS, 'hour').valueOf();
+}
+
 export function getJapanDay(instant) {
   return getJapanClockTime(instant).format(DAY_FORMAT);
 }

@@ -1,4 +1,4 @@
-import { addToDay, calculateAge, getJapanDay } from './days';
+import { addToDay, calculateAge, getJapanDay, getJapanInstant } from './days';
 
 test.each([
   ['2027-01-15T14:59:59Z', '2027-01-15'],
@@ -6,6 +6,10 @@ test.each([
   ['2027-01-15T20:00:00-08:00', '2027-01-16'],
 ])('the day in Japan at %s is %s', (instant, expected) => {
   expect(getJapanDay(instant)).toBe(expected);
+});
+
+test('a morning in Japan is on the previous day in UTC', () => {
+  expect(getJapanInstant('2027-01-16', '08:24')).toBe(Date.parse('2027-01-15T23:24:00Z'));
 });
 
 test('adding months stops at the end of a shorter month', () => {

@@ -13,9 +13,15 @@ import {
 } from '../../api/rounds';
 import { showToast } from '../../components';
 import { i18n } from '../../i18n';
-import { getToday } from '../../utils/days';
+import { getJapanInstant, getToday } from '../../utils/days';
+import { isRoundActive } from './status';
 
 const UPCOMING_ROUNDS_KEY = [...queryKeys.rounds, 'upcoming'];
+
+// Applies while the tee time has passed on the device's clock but not on the server's.
+const CLOCK_SKEW_INTERVAL_MS = 30_000;
+// A timer overflows after 24 days.
+const MAX_REFETCH_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 function getRoundKey(roundId) {
   return [...queryKeys.rounds, 'detail', roundId];
@@ -46,10 +52,20 @@ export function useUpcomingRounds() {
   });
 }
 
+/** No event announces the tee time, so an active round is refetched then to update `isPast`. */
+function getRefetchInterval({ state: { data: round } }) {
+  if (!round?.teeTime || !isRoundActive(round)) {
+    return false;
+  }
+  const remainingMs = getJapanInstant(round.day, round.teeTime) - Date.now();
+  return remainingMs > 0 ? Math.min(remainingMs, MAX_REFETCH_INTERVAL_MS) : CLOCK_SKEW_INTERVAL_MS;
+}
+
 export function useRound(roundId) {
   return useQuery({
     queryKey: getRoundKey(roundId),
     queryFn: ({ signal }) => fetchRound(roundId, { signal }),
+    refetchInterval: getRefetchInterval,
   });
 }
 
@@ -72,12 +88,13 @@ function storeRound(round) {
   }
 }
 
-function useRoundMutation(options) {
+/** `resultKey` selects the text of the success toast. */
+function useRoundMutation(resultKey, options) {
   return useMutation({
     onSuccess: (round) => {
       storeRound(round);
       reloadRoundQueries(round);
-      showToast(i18n.t(`rounds:results.${round.state}`));
+      showToast(i18n.t(`rounds:results.${resultKey}`));
     },
     onError: (error) => {
       // A conflict means that the cached rounds are out of date.
@@ -90,23 +107,24 @@ function useRoundMutation(options) {
 }
 
 export function useProposeRound(matchId) {
-  return useRoundMutation({
+  return useRoundMutation('proposed', {
     mutationFn: (proposal) => proposeRound(matchId, proposal),
     meta: { hasErrorToast: false },
   });
 }
 
 export function useAcceptRound(roundId) {
-  return useRoundMutation({
+  return useRoundMutation('accepted', {
     mutationFn: (acceptance) => acceptRound(roundId, acceptance),
     meta: { hasErrorToast: false },
   });
 }
 
 export function useDeclineRound(roundId) {
-  return useRoundMutation({ mutationFn: () => declineRound(roundId) });
+  return useRoundMutation('declined', { mutationFn: () => declineRound(roundId) });
 }
 
-export function useCancelRound(roundId) {
-  return useRoundMutation({ mutationFn: () => cancelRound(roundId) });
+export function useCancelRound(round) {
+  const resultKey = round.state === 'proposed' ? 'withdrawn' : 'canceled';
+  return useRoundMutation(resultKey, { mutationFn: () => cancelRound(round.id) });
 }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../../../components';
 import { useCancelRound } from '../queries';
 
-/** Asks before cancelling a proposed or accepted `round`. */
+/** Asks before canceling a proposed or accepted `round`. */
 export function CancellationSheet({ isOpen, onClose, round, partnerName }) {
   const { t } = useTranslation('rounds', { keyPrefix: `cancellation.${round.state}` });
-  const cancelMutation = useCancelRound(round.id);
+  const cancelMutation = useCancelRound(round);
 
   return (
     <ConfirmationSheet

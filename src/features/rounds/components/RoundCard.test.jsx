@@ -100,6 +100,7 @@ test('the proposer cancels the invitation after a confirmation', async () => {
   await pressButton(user, 'Cancel invitation');
 
   expect(await screen.findByText('Canceled')).toBeOnTheScreen();
+  expect(screen.getByText('Invitation canceled')).toBeOnTheScreen();
 });
 
 test('shows the stored state when events arrive out of order', async () => {
@@ -160,6 +161,27 @@ test('tells an unverified member why the details are hidden', async () => {
   });
 
   expect(await screen.findByText(/once your ID is verified/)).toBeOnTheScreen();
+});
+
+describe('one second before the tee time', () => {
+  const now = Date.parse('2027-01-16T08:23:59+09:00');
+  let clockSpy;
+
+  beforeEach(() => {
+    clockSpy = jest.spyOn(Date, 'now').mockReturnValue(now);
+  });
+
+  afterEach(() => clockSpy.mockRestore());
+
+  test('the invitation expires without a socket event', async () => {
+    await renderCard(serveRound(receivedRound));
+    await fakeSocket.waitForConnection();
+    await screen.findByText('Accept');
+
+    serveRound({ ...receivedRound, isPast: true });
+
+    expect(await screen.findByText('Invitation expired')).toBeOnTheScreen();
+  });
 });
 
 describe('with another round on the same day', () => {
