@@ -2,29 +2,33 @@ import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import { PickerModal } from './PickerModal';
+
 /** @type {import('react').ComponentType<import('../types').DateTimePickerProps>} */
-export const DateTimePicker = Platform.select({ ios: InlinePicker, android: DialogPicker });
+export const DateTimePicker = Platform.select({ ios: WheelPicker, android: DialogPicker });
 
-function InlinePicker(props) {
-  const { mode, value, onChange, language, accessibilityLabel } = props;
+function WheelPicker(props) {
+  const { mode, value, onChange, onClose, language, accessibilityLabel } = props;
+  const [selectedValue, setSelectedValue] = useState(value);
 
-  // The wheel reports only changes, so its initial value could not be chosen otherwise.
-  const reportInitialValue = useEffectEvent(() => {
-    onChange(value);
-  });
-  useEffect(() => reportInitialValue(), []);
+  function confirmSelection() {
+    onChange(selectedValue);
+    onClose();
+  }
 
   return (
-    <NativeDateTimePicker
-      {...getPickerOptions(props)}
-      locale={language}
-      accessibilityLabel={accessibilityLabel}
-      onValueChange={(_event, date) => onChange(formatValue(mode, date))}
-      style={styles.wheel}
-    />
+    <PickerModal onConfirm={confirmSelection} onCancel={onClose}>
+      <NativeDateTimePicker
+        {...getPickerOptions({ ...props, value: selectedValue })}
+        locale={language}
+        accessibilityLabel={accessibilityLabel}
+        onValueChange={(_event, date) => setSelectedValue(formatValue(mode, date))}
+        style={styles.wheel}
+      />
+    </PickerModal>
   );
 }
 

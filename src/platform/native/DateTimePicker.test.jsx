@@ -1,5 +1,6 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
+import '../../i18n';
 import { describeOnPlatform } from './testing/describeOnPlatform';
 import { nativeModules } from './testing/nativeModules';
 import { DateTimePicker } from './DateTimePicker';
@@ -30,16 +31,29 @@ describeOnPlatform('ios', () => {
 
     const nativeEvent = { timestamp: Date.parse(time) };
     fireEvent(screen.getByLabelText('Picker'), 'change', { nativeEvent });
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
-    expect(props.onChange).toHaveBeenLastCalledWith(expected);
+    expect(props.onChange.mock.calls).toEqual([[expected]]);
   });
 
-  test('reports the initial value of the wheel', () => {
+  test('Done reports the initial value of an untouched wheel, then closes', () => {
     const props = buildProps({ value: '1995-01-01' });
-
     render(<DateTimePicker {...props} />);
 
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
     expect(props.onChange.mock.calls).toEqual([['1995-01-01']]);
+    expect(props.onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test('Cancel closes without a value', () => {
+    const props = buildProps();
+    render(<DateTimePicker {...props} />);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+    expect(props.onChange).not.toHaveBeenCalled();
+    expect(props.onClose).toHaveBeenCalledTimes(1);
   });
 
   test('shows the value and the bounds as local days', () => {
