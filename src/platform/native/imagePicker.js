@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
-import { deletePickedFile, movePickedFile } from './pickedFiles';
+import { deletePickedFile, movePickedFile } from './temporaryFiles';
 
 const IMAGE_OPTIONS = { mediaType: 'photo', maxWidth: 2048, maxHeight: 2048, quality: 0.8 };
 

@@ -14,7 +14,7 @@ test('returns a preview URI and a multipart file for a picked image', async () =
 
   const result = await imagePicker.pickFromLibrary({ selectionLimit: 1 });
 
-  const uri = 'file:///cache/picked-1.jpg';
+  const uri = 'file:///cache/temporary-1.jpg';
   expect(result).toEqual({
     status: 'picked',
     images: [{ uri, file: { uri, type: 'image/jpg', name: 'photo' } }],

@@ -8,8 +8,8 @@ import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
 import { createLocalNotifications } from './localNotifications';
 import { createNetworkStatus } from './networkStatus';
-import { deleteAbandonedFiles } from './pickedFiles';
 import { sharing } from './sharing';
+import { deleteAbandonedFiles } from './temporaryFiles';
 import { tokenStorage } from './tokenStorage';
 
 /**

@@ -1,24 +1,16 @@
 import Share from 'react-native-share';
 
+import { writeTemporaryFile } from './temporaryFiles';
+
 /** @type {import('../types').Sharing} */
 export const sharing = {
   async shareText(text) {
     await Share.open({ message: text, failOnCancel: false });
   },
 
+  // The file stays until the next launch: on Android, `open` can resolve before the receiver reads it.
   async shareJsonFile({ fileName, data }) {
-    await Share.open({
-      // With the singular `url` and `filename`, Android appends an extension and iOS does not.
-      urls: [`data:application/json;base64,${encodeBase64(JSON.stringify(data, null, 2))}`],
-      filenames: [fileName],
-      // The library's Android file provider serves only the internal cache directory.
-      useInternalStorage: true,
-      failOnCancel: false,
-    });
+    const url = await writeTemporaryFile(fileName, JSON.stringify(data, null, 2));
+    await Share.open({ url, type: 'application/json', failOnCancel: false });
   },
 };
-
-function encodeBase64(text) {
-  const bytes = new TextEncoder().encode(text);
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
-}

@@ -1,7 +1,7 @@
 import { nativeModules } from './testing/nativeModules';
 import { sharing } from './sharing';
 
-const { RNShare } = nativeModules;
+const { FileAccess, RNShare } = nativeModules;
 
 test('shares text', async () => {
   await sharing.shareText('Aya, Saturday 08:00');
@@ -16,19 +16,20 @@ test('resolves when the member dismisses the share sheet', async () => {
   await expect(sharing.shareText('Aya')).resolves.toBeUndefined();
 });
 
-test('writes a JSON file under its name in internal storage', async () => {
+test('shares a JSON file under its name from a temporary directory', async () => {
   await sharing.shareJsonFile({ fileName: 'teeyori.json', data: {} });
 
-  const [options] = RNShare.open.mock.lastCall;
-  expect(options).toMatchObject({ filenames: ['teeyori.json'], useInternalStorage: true });
+  // On iOS, the library converts `url` to `urls`.
+  const [{ url, urls = [url] }] = RNShare.open.mock.lastCall;
+  expect(urls).toEqual([expect.stringMatching(/^file:\/\/\/cache\/temporary-\d+\/teeyori\.json$/)]);
 });
 
-test('encodes a JSON file as UTF-8', async () => {
+test('writes a JSON file as UTF-8', async () => {
   const data = { nickname: '𠮷田 🏌️‍♀️' };
 
   await sharing.shareJsonFile({ fileName: 'teeyori.json', data });
 
-  const [options] = RNShare.open.mock.lastCall;
-  const base64 = options.urls[0].replace('data:application/json;base64,', '');
-  expect(JSON.parse(Buffer.from(base64, 'base64').toString())).toEqual(data);
+  const [, text, encoding] = FileAccess.writeFile.mock.lastCall;
+  expect(JSON.parse(text)).toEqual(data);
+  expect(encoding).toBe('utf8');
 });

@@ -15,8 +15,10 @@ export const nativeModules = {
   FileAccess: {
     getConstants: () => ({ CacheDir: '/cache' }),
     ls: jest.fn(async () => []),
+    mkdir: jest.fn(async (path) => path),
     mv: jest.fn(async () => null),
     unlink: jest.fn(async () => null),
+    writeFile: jest.fn(async () => null),
   },
   ImagePicker: { launchCamera: jest.fn(), launchImageLibrary: jest.fn() },
   NotifeeApiModule: {
