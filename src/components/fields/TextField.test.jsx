@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { renderComponent } from '../testing';
 import { TextField } from './TextField';
@@ -32,6 +33,15 @@ test('announces its error', async () => {
   await renderComponent(<TextField label="Bio" value="" hint="Optional" error="Too long." />);
 
   expect(screen.getByRole('alert')).toHaveTextContent('Too long.');
+});
+
+test('requests an announcement of its error only on iOS', async () => {
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+
+  await renderComponent(<TextField label="Bio" value="" error="Too long." />);
+
+  const messages = announce.mock.calls.map(([message]) => message);
+  expect(messages).toEqual(Platform.select({ ios: ['Too long.'], android: [] }));
 });
 
 test('reveals a password on request', async () => {
