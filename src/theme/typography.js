@@ -13,7 +13,7 @@ export const textVariants = {
 };
 
 // Android looks up a bundled font by file name and uses the system font if `fontWeight` is set too.
-const figtreeFonts = {
+export const figtreeFonts = {
   regular: { fontFamily: 'Figtree-Regular' },
   medium: { fontFamily: 'Figtree-Medium' },
   semibold: { fontFamily: 'Figtree-SemiBold' },

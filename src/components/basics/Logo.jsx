@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
 
-import { spacing, useTheme } from '../../theme';
+import { figtreeFonts, spacing, useTheme } from '../../theme';
 import { Text } from './Text';
 
 const HEART_PATH =
@@ -36,11 +36,17 @@ export function Logo({ size = 34, hasWordmark = false }) {
         </G>
         <Path d={TEE_PATH} fill={colors.onFill} />
       </Svg>
-      {hasWordmark && <Text variant="title">{t('appName')}</Text>}
+      {hasWordmark && (
+        <Text variant="title" style={styles.wordmark}>
+          {t('appName')}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   logo: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // Figtree in every language. With the `fontWeight` of Japanese text, Android would not find it.
+  wordmark: { ...figtreeFonts.bold, fontWeight: 'normal' },
 });
