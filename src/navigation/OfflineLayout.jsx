@@ -17,7 +17,10 @@ export function OfflineLayout({ children }) {
   return (
     <View style={[styles.layout, isOffline && { paddingTop: insets.top }]}>
       {isOffline && <OfflineBar />}
-      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={screenInsets}>
+        {/* An absolutely positioned child, such as a notification banner, starts below the bar. */}
+        <View style={styles.layout}>{children}</View>
+      </SafeAreaInsetsContext>
     </View>
   );
 }
