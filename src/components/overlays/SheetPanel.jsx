@@ -36,6 +36,10 @@ export function SheetPanel({
 
   useEffect(() => {
     onCloseRef.current = isOpen ? onClose : null;
+    // The library's back handler outlasts a sheet that unmounts while open, as at a sign-out.
+    return () => {
+      onCloseRef.current = null;
+    };
   }, [isOpen, onClose]);
 
   useEffect(() => {
