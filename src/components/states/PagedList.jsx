@@ -6,6 +6,7 @@ import { getErrorMessage } from '../../i18n';
 import { spacing, useTheme } from '../../theme';
 import { Text } from '../basics/Text';
 import { Button } from '../buttons/Button';
+import { ListCell } from './ListCell';
 import { QueryState } from './QueryState';
 import { ListSkeleton } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
@@ -37,6 +38,7 @@ export function PagedList({
           onEndReached={loadNextPage}
           maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
           refreshControl={refreshControl}
+          CellRendererComponent={ListCell}
           ListEmptyComponent={emptyState}
           ListFooterComponent={<NextPageStatus query={query} />}
           contentContainerStyle={[styles.content, contentContainerStyle]}
