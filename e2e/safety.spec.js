@@ -1,7 +1,8 @@
-import { expect, goOffline, sendMessage, test, uploadImage } from './support';
+import { expect, goOffline, sendMessage, test } from './support';
 import { submitSignInForm } from './support/authForms';
 import { getTopCard } from './support/candidates';
 import { createMatchedPair, openConversation } from './support/chat';
+import { publishPost } from './support/feed';
 import {
   blockTopCandidate,
   openReportSheet,
@@ -12,11 +13,6 @@ import {
 
 function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
-}
-
-async function publishPost(author, caption) {
-  const imageKeys = [await uploadImage(author, 'post', 'scene-bunker')];
-  await author.api.post('/posts', { imageKeys, caption });
 }
 
 test('the blocked author of a cached post is in no list after an offline restart', async ({

@@ -1,3 +1,4 @@
+import { ignoreErrorCode } from './ApiError';
 import { httpClient } from './httpClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -11,7 +12,7 @@ export function fetchPosts(authorId, { cursor, signal }) {
 }
 
 /**
- * A repeat with the same `imageKeys` returns the stored post, so a retry never posts twice.
+ * A repeat with the same `imageKeys` only updates the caption, so a retry never posts twice.
  *
  * @param {Schemas['PostRequest']} post
  * @returns {Promise<Schemas['FeedPost']>}
@@ -20,8 +21,9 @@ export function createPost(post) {
   return httpClient.post('/posts', post);
 }
 
+/** A repeat succeeds. */
 export function deletePost(postId) {
-  return httpClient.delete(`/posts/${postId}`);
+  return httpClient.delete(`/posts/${postId}`).catch(ignoreErrorCode('post_not_found'));
 }
 
 /** @returns {Promise<Schemas['PostLikeState']>} */

@@ -76,6 +76,25 @@ def test_retries_return_the_one_stored_post(client, author):
     assert [response.json() for response in responses] == [post] * 4
 
 
+def test_retry_stores_an_edited_caption(client, author):
+    body = build_post_body(client, author, caption="Front nine in 64")
+    send_post(client, author, body)
+
+    send_post(client, author, body | {"caption": "Front nine in 46"})
+
+    assert [post["caption"] for post in fetch_posts(client, author)] == ["Front nine in 46"]
+
+
+def test_retry_does_not_restore_a_deleted_post(client, author):
+    body = build_post_body(client, author)
+    post_id = send_post(client, author, body).json()["id"]
+    client.delete(f"/posts/{post_id}", headers=author.headers)
+
+    response = send_post(client, author, body)
+
+    assert response.json()["fields"] == {"imageKeys": "invalid_upload"}
+
+
 def test_image_cannot_belong_to_two_posts(client, author):
     body = build_post_body(client, author, image_count=2)
     send_post(client, author, {"imageKeys": body["imageKeys"][:1]})

@@ -1,12 +1,17 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import { buildPagesUpdater, usePagedQuery } from '../../api/pagedQuery';
 import { createPost, deletePost, fetchPosts, setPostLike } from '../../api/posts';
+import { applyConfirmedChange, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { clearPostDraft } from './store';
 
-function updatePostLists(queryClient, updatePosts) {
-  queryClient.setQueriesData({ queryKey: queryKeys.posts }, buildPagesUpdater(updatePosts));
+function updatePostLists(updatePosts) {
+  return applyConfirmedChange(queryKeys.posts, buildPagesUpdater(updatePosts));
+}
+
+function removeListedPost(postId) {
+  return updatePostLists((posts) => posts.filter(({ id }) => id !== postId));
 }
 
 /** Lists the posts of `authorId`, or of every visible member, newest first. */
@@ -18,8 +23,6 @@ export function usePosts(authorId = null) {
 }
 
 export function useCreatePost() {
-  const queryClient = useQueryClient();
-
   return useMutation({
     mutationFn: createPost,
     onSuccess: () => {
@@ -32,26 +35,23 @@ export function useCreatePost() {
 }
 
 export function useDeletePost() {
-  const queryClient = useQueryClient();
-
   return useMutation({
     mutationFn: deletePost,
-    onSuccess: (_response, postId) =>
-      updatePostLists(queryClient, (posts) => posts.filter(({ id }) => id !== postId)),
+    onSuccess: (_response, postId) => removeListedPost(postId),
   });
 }
 
 /** Returns the like state of `post`, in which a pending toggle already shows. */
 export function usePostLike(post) {
-  const queryClient = useQueryClient();
   const mutation = useMutation({
     // Toggles of one post are sent one at a time, so that the server applies the last tap last.
     scope: { id: `postLike:${post.id}` },
     mutationFn: (isLiked) => setPostLike(post.id, isLiked),
     onSuccess: (likeState) =>
-      updatePostLists(queryClient, (posts) =>
+      updatePostLists((posts) =>
         posts.map((item) => (item.id === post.id ? { ...item, ...likeState } : item)),
       ),
+    onError: (error) => error.code === 'post_not_found' && removeListedPost(post.id),
   });
   const isLiked = mutation.isPending ? mutation.variables : post.isLiked;
   const otherLikeCount = post.likeCount - Number(post.isLiked);

@@ -15,6 +15,11 @@ import { formatDetails, formatRelativeTime } from '../../../i18n';
 import { radii, spacing } from '../../../theme';
 import { PostLikeButton } from './PostLikeButton';
 
+/** Prevents a caption with hundreds of line breaks from filling several screens. */
+function collapseBlankLines(caption) {
+  return caption.replace(/\n\s*\n/g, '\n\n');
+}
+
 export function PostCard({ post, onOpenAuthor, onReport, onDelete }) {
   const { t } = useTranslation('feed');
   const { userId, nickname, isVerified, prefecture, photo } = post.author;
@@ -69,7 +74,7 @@ export function PostCard({ post, onOpenAuthor, onReport, onDelete }) {
         // The key prevents a recycled list row from showing the previous post's pending like.
         <PostLikeButton key={post.id} post={post} />
       )}
-      {Boolean(post.caption) && <Text>{post.caption}</Text>}
+      {Boolean(post.caption) && <Text>{collapseBlankLines(post.caption)}</Text>}
     </View>
   );
 }

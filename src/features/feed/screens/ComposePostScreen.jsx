@@ -10,8 +10,10 @@ import {
   FormTextField,
   Header,
   IconButton,
+  showErrorToast,
   showToast,
 } from '../../../components';
+import { getErrorMessage } from '../../../i18n';
 import { UnsavedChangesGuard } from '../../../routes/UnsavedChangesGuard';
 import { useDraftPersistence } from '../../../store/useDraftPersistence';
 import { getTextLength } from '../../../utils/text';
@@ -23,15 +25,36 @@ import { CAPTION_LIMIT, captionSchema } from '../validation';
 
 const IMAGE_LIMIT = 4;
 
+function isImageError(error) {
+  return Boolean(error?.fields?.imageKeys);
+}
+
+function showSubmitError(error) {
+  if (!isImageError(error)) {
+    showErrorToast(error);
+  }
+}
+
+/** Describes the server's refusal of the submitted images while one of them is in `imageKeys`. */
+function getImageErrorMessage({ error, variables }, imageKeys) {
+  const hasRefusedImage =
+    isImageError(error) && variables.imageKeys.some((key) => imageKeys.includes(key));
+  return hasRefusedImage ? getErrorMessage(error) : undefined;
+}
+
 export function ComposePostScreen({ navigation }) {
   const { t } = useTranslation('feed');
   const draft = usePostDraftStore.getState();
   const form = useForm({ defaultValues: draft.values, resolver: yupResolver(captionSchema) });
   const uploads = usePhotoUploads({ uploadType: 'post', initialPhotos: draft.photos });
   const caption = useWatch({ control: form.control, name: 'caption' });
-  const { mutateAsync: createPost, isSuccess: isPublished } = useCreatePost();
-  const submitForm = useFormSubmit(form, (values) =>
-    createPost({ ...values, imageKeys: uploads.photos.map(({ key }) => key) }),
+  const imageKeys = uploads.photos.map(({ key }) => key);
+  const creation = useCreatePost();
+  const isPublished = creation.isSuccess;
+  const submitForm = useFormSubmit(
+    form,
+    (values) => creation.mutateAsync({ ...values, imageKeys }),
+    showSubmitError,
   );
   const hasContent = uploads.photos.length > 0 || getTextLength(caption) > 0;
 
@@ -68,6 +91,7 @@ export function ComposePostScreen({ navigation }) {
       <UploadGrid
         uploads={uploads}
         limit={IMAGE_LIMIT}
+        error={getImageErrorMessage(creation, imageKeys)}
         hint={t('compose.photosHint', { limit: IMAGE_LIMIT })}
       />
       <FormTextField

@@ -95,6 +95,36 @@ test('restores the draft after the system ends the app', async () => {
   expect(getPostedBodies()).toEqual([{ imageKeys: app.imageKeys, caption: 'Front nine in 46.' }]);
 });
 
+describe('expired uploads', () => {
+  const EXPIRY_MESSAGE = /have expired\. Remove them, then add them again\.$/;
+
+  beforeEach(() => {
+    fakeApi.on('POST /posts', () => {
+      throw buildHttpError(422, 'invalid_upload', { imageKeys: 'invalid_upload' });
+    });
+  });
+
+  test('replace the hint under the photos with instructions', async () => {
+    const { user } = await restartApp(await composePost());
+
+    await pressButton(user, 'Post');
+
+    expect(await screen.findByText(EXPIRY_MESSAGE)).toBeOnTheScreen();
+    expect(screen.queryByText('Add 1 to 4 photos.')).not.toBeOnTheScreen();
+  });
+
+  test('leave no message after their removal', async () => {
+    const { user } = await restartApp(await composePost());
+    await pressButton(user, 'Post');
+    await screen.findByText(EXPIRY_MESSAGE);
+
+    await pressButton(user, 'Remove photo 2');
+    await pressButton(user, 'Remove photo 1');
+
+    expect(screen.queryByText(EXPIRY_MESSAGE)).not.toBeOnTheScreen();
+  });
+});
+
 test('deletes the draft of a published post', async () => {
   fakeApi.on('POST /posts', buildPost());
   const app = await composePost();

@@ -51,6 +51,14 @@ test("opens the profile of a post's author", async () => {
   });
 });
 
+test('shows consecutive blank lines of a caption as one', async () => {
+  servePosts([buildPost({ caption: `Out 45${'\n'.repeat(200)}In 48` })]);
+
+  await renderScreen(FeedScreen);
+
+  expect((await screen.findByText(/^Out 45/)).children).toEqual(['Out 45\n\nIn 48']);
+});
+
 test('shows a like before the server answers', async () => {
   servePosts([post]);
   fakeApi.hold('PUT /posts/:postId/like');
@@ -73,13 +81,24 @@ test("shows the server's like count after a like is removed", async () => {
 
 test('reverts a failed like with a toast', async () => {
   servePosts([post]);
+  fakeApi.failOn('PUT /posts/:postId/like', 503, 'database_unavailable');
+  const { user } = await renderScreen(FeedScreen);
+
+  await pressButton(user, 'Like, 2 likes');
+
+  expect(await screen.findByText(/^Teeyori is unavailable/)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Like, 2 likes' })).toBeOnTheScreen();
+});
+
+test('removes a post that a like finds unavailable', async () => {
+  servePosts([post]);
   fakeApi.failOn('PUT /posts/:postId/like', 404, 'post_not_found');
   const { user } = await renderScreen(FeedScreen);
 
   await pressButton(user, 'Like, 2 likes');
 
   expect(await screen.findByText('This post is no longer available.')).toBeOnTheScreen();
-  expect(await screen.findByRole('button', { name: 'Like, 2 likes' })).toBeOnTheScreen();
+  expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
 });
 
 test('includes the post in a report', async () => {
@@ -100,6 +119,17 @@ test('includes the post in a report', async () => {
 test('deletes an own post after confirmation', async () => {
   servePosts([ownPost]);
   fakeApi.on('DELETE /posts/:postId', null);
+  const { user } = await renderScreen(FeedScreen, { currentUser });
+
+  await pressButton(user, 'Delete post');
+  await pressButton(user, 'Delete');
+
+  expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+});
+
+test('removes an own post that an earlier attempt deleted', async () => {
+  servePosts([ownPost]);
+  fakeApi.failOn('DELETE /posts/:postId', 404, 'post_not_found');
   const { user } = await renderScreen(FeedScreen, { currentUser });
 
   await pressButton(user, 'Delete post');
