@@ -1,7 +1,8 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-function selectItems(data) {
-  return data.pages.flatMap((page) => page.items);
+/** Returns the items of all pages. Data without pages has none. */
+export function getPageItems(data) {
+  return data?.pages?.flatMap((page) => page.items) ?? [];
 }
 
 /**
@@ -17,7 +18,7 @@ export function usePagedQuery({ fetchPage, ...options }) {
     queryFn: ({ pageParam, signal }) => fetchPage({ cursor: pageParam, signal }),
     initialPageParam: null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
-    select: selectItems,
+    select: getPageItems,
     ...options,
   });
 }

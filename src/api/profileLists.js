@@ -1,25 +1,19 @@
 /** Reads and edits the cached lists of public profiles: candidates and likes. */
-import { buildPagesUpdater } from './pagedQuery';
-import { applyConfirmedChange, queryClient } from './queryClient';
+import { buildPagesUpdater, getPageItems } from './pagedQuery';
+import { applyConfirmedChange, getCachedItems, queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 const LIST_KEYS = [queryKeys.candidates, queryKeys.likes];
 
-function findProfileInList(list, userId) {
-  return list?.pages?.flatMap((page) => page.items).find((profile) => profile.userId === userId);
-}
-
 export function findListedProfile(userId) {
-  return LIST_KEYS.flatMap((queryKey) => queryClient.getQueriesData({ queryKey }))
-    .map(([, list]) => findProfileInList(list, userId))
-    .find(Boolean);
+  return LIST_KEYS.flatMap(getCachedItems).find((profile) => profile.userId === userId);
 }
 
 /** Returns the query key of each cached list of candidates that contains `userId`. */
 export function findDeckKeys(userId) {
   return queryClient
     .getQueriesData({ queryKey: queryKeys.candidates })
-    .filter(([, list]) => findProfileInList(list, userId))
+    .filter(([, list]) => getPageItems(list).some((profile) => profile.userId === userId))
     .map(([queryKey]) => queryKey);
 }
 

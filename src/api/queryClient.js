@@ -3,6 +3,7 @@ import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { showErrorToast } from '../components';
 import { useConnectivityStore } from '../store/connectivityStore';
+import { getPageItems } from './pagedQuery';
 import { CACHE_LIFETIME_MS, persistOptions, unthrottledPersister } from './queryPersistence';
 
 const STALE_TIME_MS = 30_000;
@@ -44,6 +45,11 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** Returns the items of every cached list under `queryKey`. */
+export function getCachedItems(queryKey) {
+  return queryClient.getQueriesData({ queryKey }).flatMap(([, data]) => getPageItems(data));
+}
 
 /**
  * Invalidates the queries under `queryKey`, or all. Unlike `invalidateQueries`, it also restarts a

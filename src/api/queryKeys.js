@@ -20,6 +20,12 @@ export const queryKeys = {
   verification: ['verification'],
 };
 
+export const matchKeys = {
+  lists: [...queryKeys.matches, 'list'],
+  details: [...queryKeys.matches, 'detail'],
+  unreadCount: [...queryKeys.matches, 'unreadCount'],
+};
+
 /** The keys of mutations that other components observe. A decision is a like or a skip. */
 export const mutationKeys = {
   decisions: ['decisions'],

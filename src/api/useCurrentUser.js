@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useSessionStore } from '../store/sessionStore';
 import { httpClient } from './httpClient';
+import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 /** @returns {Promise<import('./schema').components['schemas']['Account']>} */
@@ -22,4 +23,10 @@ export function useCurrentUserQuery() {
  */
 export function useCurrentUser() {
   return useCurrentUserQuery().data;
+}
+
+export async function storeOwnProfile(profile) {
+  // A response to an earlier `GET /me` would restore the previous profile.
+  await queryClient.cancelQueries({ queryKey: queryKeys.me });
+  queryClient.setQueryData(queryKeys.me, (user) => user && { ...user, profile });
 }

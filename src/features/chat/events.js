@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
 import { reloadQueries } from '../../api/queryClient';
-import { queryKeys } from '../../api/queryKeys';
+import { matchKeys, queryKeys } from '../../api/queryKeys';
 import { useCurrentUser } from '../../api/useCurrentUser';
 import { useSocketEvent } from '../../api/useSocketEvent';
 import { useIsOffline } from '../../store/connectivityStore';
 import { addToHistory, prefetchHistory } from './messageHistory';
-import { matchKeys, useMatchList } from './queries';
+import { useMatchList } from './queries';
 import { useOutboxLifecycle } from './useOutboxLifecycle';
 
 const PREFETCHED_CONVERSATION_COUNT = 8;

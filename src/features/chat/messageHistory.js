@@ -3,6 +3,7 @@
  * never change, so a refetch starts at the last cached one.
  */
 import { fetchMessages } from '../../api/matches';
+import { getPageItems } from '../../api/pagedQuery';
 import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 
@@ -64,7 +65,7 @@ function loadPage(matchId, cursor, signal) {
 }
 
 function selectOldestFirst(history) {
-  return history.pages.flatMap((page) => page.items).reverse();
+  return getPageItems(history).reverse();
 }
 
 export function buildHistoryOptions(matchId) {

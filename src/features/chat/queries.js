@@ -2,16 +2,10 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { fetchMatch, fetchMatches, fetchUnreadCount } from '../../api/matches';
 import { usePagedQuery } from '../../api/pagedQuery';
-import { queryClient } from '../../api/queryClient';
-import { queryKeys } from '../../api/queryKeys';
+import { getCachedItems, queryClient } from '../../api/queryClient';
+import { matchKeys } from '../../api/queryKeys';
 import { buildHistoryOptions } from './messageHistory';
 import { useOutboxStore } from './store';
-
-export const matchKeys = {
-  lists: [...queryKeys.matches, 'list'],
-  details: [...queryKeys.matches, 'detail'],
-  unreadCount: [...queryKeys.matches, 'unreadCount'],
-};
 
 /** Keeps the conversations that are not open as current as their rows, for a later offline visit. */
 function updateInactiveDetails(page) {
@@ -33,11 +27,7 @@ export function useMatchList(category) {
 }
 
 function findListedMatch(matchId) {
-  return queryClient
-    .getQueriesData({ queryKey: matchKeys.lists })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((match) => match.id === matchId);
+  return getCachedItems(matchKeys.lists).find((match) => match.id === matchId);
 }
 
 /** Starts from the row of a cached list, so that a conversation opens at once, also offline. */

@@ -1,15 +1,16 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { acknowledgeMatch } from '../../api/matches';
 import { buildPagesUpdater } from '../../api/pagedQuery';
+import { queryClient } from '../../api/queryClient';
+import { matchKeys } from '../../api/queryKeys';
 import { useIsOffline } from '../../store/connectivityStore';
-import { matchKeys, useMatchList } from './queries';
+import { useMatchList } from './queries';
 import { useMatchSheetStore } from './store';
 
 /** Returns the oldest match whose sheet was not dismissed, and acknowledges the dismissed ones. */
 export function useUnseenMatch() {
-  const queryClient = useQueryClient();
   const isOffline = useIsOffline();
   const { data: matches = [] } = useMatchList('unacknowledged');
   const dismissedMatchIds = useMatchSheetStore((state) => state.dismissedMatchIds);

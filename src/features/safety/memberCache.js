@@ -1,7 +1,7 @@
 /** Edits every cached query that can show another member. */
 import { buildPagesUpdater } from '../../api/pagedQuery';
-import { queryClient, reloadQueries } from '../../api/queryClient';
-import { queryKeys } from '../../api/queryKeys';
+import { getCachedItems, queryClient, reloadQueries } from '../../api/queryClient';
+import { matchKeys, queryKeys } from '../../api/queryKeys';
 
 const MEMBER_QUERY_KEYS = [
   queryKeys.candidates,
@@ -12,13 +12,6 @@ const MEMBER_QUERY_KEYS = [
   queryKeys.rounds,
 ];
 
-function getCachedData(queryKey) {
-  return queryClient
-    .getQueriesData({ queryKey })
-    .map(([, data]) => data)
-    .filter(Boolean);
-}
-
 function filterPagedLists(queryKey, shouldKeep) {
   queryClient.setQueriesData(
     { queryKey },
@@ -27,18 +20,18 @@ function filterPagedLists(queryKey, shouldKeep) {
 }
 
 function findCachedMatch(partnerId) {
-  const listedMatches = getCachedData([...queryKeys.matches, 'list'])
-    .flatMap((list) => list.pages)
-    .flatMap((page) => page.items);
-  return [...getCachedData([...queryKeys.matches, 'detail']), ...listedMatches].find(
-    (match) => match.partner.userId === partnerId,
+  const openedMatches = queryClient
+    .getQueriesData({ queryKey: matchKeys.details })
+    .map(([, match]) => match);
+  return [...openedMatches, ...getCachedItems(matchKeys.lists)].find(
+    (match) => match?.partner.userId === partnerId,
   );
 }
 
 function removeConversation(partnerId) {
   const match = findCachedMatch(partnerId);
   if (match) {
-    queryClient.removeQueries({ queryKey: [...queryKeys.matches, 'detail', match.id] });
+    queryClient.removeQueries({ queryKey: [...matchKeys.details, match.id] });
     queryClient.removeQueries({ queryKey: [...queryKeys.messages, match.id] });
   }
 }

@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { deleteAccount, fetchAccountExport, saveVisibility } from '../../api/account';
-import { queryClient } from '../../api/queryClient';
-import { queryKeys } from '../../api/queryKeys';
+import { storeOwnProfile } from '../../api/useCurrentUser';
 import { showToast } from '../../components';
 import { i18n } from '../../i18n';
 import { usePlatform } from '../../platform';
@@ -13,9 +12,7 @@ export function useSaveVisibility() {
   return useMutation({
     mutationFn: saveVisibility,
     onSuccess: async (profile) => {
-      // A response to an earlier `GET /me` would restore the previous profile.
-      await queryClient.cancelQueries({ queryKey: queryKeys.me });
-      queryClient.setQueryData(queryKeys.me, (user) => user && { ...user, profile });
+      await storeOwnProfile(profile);
       showToast(i18n.t('settings:visibility.saved'));
     },
   });

@@ -1,5 +1,6 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { fetchVerification, submitVerification } from '../../api/verification';
 
@@ -9,8 +10,6 @@ export function useVerification() {
 }
 
 export function useSubmitVerification() {
-  const queryClient = useQueryClient();
-
   return useMutation({
     mutationFn: submitVerification,
     onSuccess: (status) => queryClient.setQueryData(queryKeys.verification, status),

@@ -17,13 +17,13 @@ import { SubscriptionRow } from '../../billing/components/SubscriptionRow';
 import { MemberPostGrid } from '../../feed/components/MemberPostGrid';
 import { OwnProfileSummary } from '../components/OwnProfileSummary';
 import { VerificationPrompt } from '../components/VerificationPrompt';
-import { useRefetchOwnProfile } from '../ownProfileQueries';
+import { refetchOwnProfile } from '../ownProfileQueries';
 
 export function OwnProfileScreen({ navigation }) {
   const { t } = useTranslation('profile');
   const { id: userId, profile } = useCurrentUser();
   const { data: availableDays } = useAvailability();
-  const refreshControl = useRefreshControl(useRefetchOwnProfile());
+  const refreshControl = useRefreshControl(refetchOwnProfile);
   const openSettings = () => navigation.navigate(ROUTES.ACCOUNT_SETTINGS);
   const openVerification = () => navigation.navigate(ROUTES.VERIFICATION);
 

@@ -2,10 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { fetchLikePage } from '../../../api/likes';
 import { queryClient, saveQueryCache } from '../../../api/queryClient';
-import { queryKeys } from '../../../api/queryKeys';
+import { matchKeys, queryKeys } from '../../../api/queryKeys';
 import { appStorage } from '../../../store/storage';
 import { buildPage, fakeApi, fakeNetwork, pressButton } from '../../../testing';
-import { matchKeys } from '../../chat/queries';
 import { buildMatch, buildMessage } from '../../chat/testing';
 import { buildRound } from '../../rounds/testing';
 import { renderSafetySheet } from '../testing';
