@@ -1,9 +1,7 @@
 import { boolean, object, string } from 'yup';
 
-import { i18n } from '../../i18n';
-import { calculateAge } from '../../utils/days';
-import { MINIMUM_AGE } from '../../utils/golf';
 import { normalizeInput } from '../../utils/text';
+import { birthDateField, buildMessage } from '../../utils/validation';
 
 export const CODE_LENGTH = 6;
 export const PASSWORD_LENGTH = { min: 8, max: 128 };
@@ -12,49 +10,36 @@ export const PASSWORD_LENGTH = { min: 8, max: 128 };
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 const CODE_PATTERN = new RegExp(`\\d{${CODE_LENGTH}}(?!\\d)`);
 
-/** Defers translation until validation, when the language is known. */
-function buildMessage(key, values) {
-  return () => i18n.t(`auth:${key}`, values);
-}
-
 function getPasswordLength(password) {
   return [...password.normalize('NFKC')].length;
 }
 
 const emailField = string()
   .transform(normalizeInput)
-  .matches(EMAIL_PATTERN, { message: buildMessage('validation.email') });
+  .matches(EMAIL_PATTERN, { message: buildMessage('auth:validation.email') });
 
 const newPasswordField = string()
   .test(
     'min',
-    buildMessage('validation.passwordTooShort', PASSWORD_LENGTH),
+    buildMessage('auth:validation.passwordTooShort', PASSWORD_LENGTH),
     (password) => getPasswordLength(password) >= PASSWORD_LENGTH.min,
   )
   .test(
     'max',
-    buildMessage('validation.passwordTooLong', PASSWORD_LENGTH),
+    buildMessage('auth:validation.passwordTooLong', PASSWORD_LENGTH),
     (password) => getPasswordLength(password) <= PASSWORD_LENGTH.max,
-  );
-
-const birthDateField = string()
-  .required(buildMessage('validation.birthDate'))
-  .test(
-    'adult',
-    buildMessage('errors.underage'),
-    (birthDate) => !birthDate || calculateAge(birthDate) >= MINIMUM_AGE,
   );
 
 export const signUpSchema = object({
   email: emailField,
   password: newPasswordField,
   birthDate: birthDateField,
-  hasConsented: boolean().isTrue(buildMessage('validation.consent')),
+  hasConsented: boolean().isTrue(buildMessage('auth:validation.consent')),
 });
 
 export const passwordSignInSchema = object({
   email: emailField,
-  password: string().required(buildMessage('validation.password')),
+  password: string().required(buildMessage('auth:validation.password')),
 });
 
 export const codeSignInSchema = object({ email: emailField });

@@ -1,25 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { object, string } from 'yup';
 
 import { useFormSubmit } from '../../api/useFormSubmit';
 import { showErrorToast } from '../../components';
-import { i18n } from '../../i18n';
-import { getTextLength, trimText } from '../../utils/text';
+import { getTextLength } from '../../utils/text';
 import { useCreateReport } from './queries';
-
-export const MAX_NOTE_LENGTH = 300;
-
-const reportSchema = object({
-  reason: string().required(),
-  note: string()
-    .transform(trimText)
-    .test(
-      'max',
-      () => i18n.t('safety:report.noteTooLong', { max: MAX_NOTE_LENGTH }),
-      (note) => getTextLength(note) <= MAX_NOTE_LENGTH,
-    ),
-});
+import { reportSchema } from './validation';
 
 function isDuplicateReport(error) {
   return error?.code === 'already_reported';

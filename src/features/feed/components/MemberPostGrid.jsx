@@ -16,13 +16,13 @@ import { formatDetails, formatRelativeTime, getErrorMessage } from '../../../i18
 import { radii, spacing } from '../../../theme';
 import { usePosts } from '../queries';
 
-const TILE_LIMIT = 6;
+const MAX_TILE_COUNT = 6;
 
 /** The newest posts of `userId`. "See all" calls `onPostPress` without a post id. */
 export function MemberPostGrid({ userId, title, onPostPress }) {
   const { t } = useTranslation('feed');
   const query = usePosts(userId);
-  const hasMorePosts = query.data?.length > TILE_LIMIT;
+  const hasMorePosts = query.data?.length > MAX_TILE_COUNT;
 
   return (
     <View style={styles.section}>
@@ -65,7 +65,7 @@ function PostTiles({ query, onPostPress }) {
   }
   return (
     <View style={styles.grid}>
-      {posts.slice(0, TILE_LIMIT).map((post) => (
+      {posts.slice(0, MAX_TILE_COUNT).map((post) => (
         <Touchable
           key={post.id}
           aria-label={formatDetails([

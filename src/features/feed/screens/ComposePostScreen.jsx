@@ -21,9 +21,9 @@ import { UploadGrid } from '../../photos/components/UploadGrid';
 import { usePhotoUploads } from '../../photos/usePhotoUploads';
 import { useCreatePost } from '../queries';
 import { clearPostDraft, usePostDraftStore } from '../store';
-import { CAPTION_LIMIT, captionSchema } from '../validation';
+import { MAX_CAPTION_LENGTH, captionSchema } from '../validation';
 
-const IMAGE_LIMIT = 4;
+const MAX_IMAGE_COUNT = 4;
 
 function isImageError(error) {
   return Boolean(error?.fields?.imageKeys);
@@ -90,9 +90,9 @@ export function ComposePostScreen({ navigation }) {
     >
       <UploadGrid
         uploads={uploads}
-        limit={IMAGE_LIMIT}
+        limit={MAX_IMAGE_COUNT}
         error={getImageErrorMessage(creation, imageKeys)}
-        hint={t('compose.photosHint', { limit: IMAGE_LIMIT })}
+        hint={t('compose.photosHint', { limit: MAX_IMAGE_COUNT })}
       />
       <FormTextField
         multiline
@@ -101,7 +101,7 @@ export function ComposePostScreen({ navigation }) {
         label={t('compose.caption')}
         placeholder={t('compose.captionPlaceholder')}
         hint={t('compose.captionHint')}
-        characterLimit={CAPTION_LIMIT}
+        characterLimit={MAX_CAPTION_LENGTH}
       />
       <UnsavedChangesGuard hasChanges={hasContent && !isPublished} onDiscard={clearPostDraft} />
     </FormScreen>

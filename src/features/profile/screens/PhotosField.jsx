@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { UploadGrid } from '../../photos/components/UploadGrid';
 import { ScrollTargetField } from '../components/ScrollTargetField';
 
-const PHOTO_LIMIT = 6;
+const MAX_PHOTO_COUNT = 6;
 
 export function PhotosField({ control, scrollRef, uploads }) {
   const { t } = useTranslation('profile');
@@ -13,7 +13,7 @@ export function PhotosField({ control, scrollRef, uploads }) {
       {({ error }) => (
         <UploadGrid
           uploads={uploads}
-          limit={PHOTO_LIMIT}
+          limit={MAX_PHOTO_COUNT}
           error={error}
           hint={t('fields.photosHint')}
           hasMainPhoto

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet, FormTextField, IconButton, Sheet } from '../../../components';
-import { MAX_NOTE_LENGTH, useReportForm } from '../useReportForm';
+import { useReportForm } from '../useReportForm';
+import { MAX_NOTE_LENGTH } from '../validation';
 import { ReportOutcomeSheet } from './ReportOutcomeSheet';
 import { ReportReasonList } from './ReportReasonList';
 
