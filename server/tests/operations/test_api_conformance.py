@@ -10,7 +10,7 @@ from teeyori.models.profiles import VerificationState
 from tests.support.likes import send_like
 from tests.support.matches import create_match, send_message
 from tests.support.media import publish_post, submit_verification, upload_image
-from tests.support.rounds import create_accepted_round, create_proposed_round
+from tests.support.rounds import ROUND_DAY, create_accepted_round, create_proposed_round
 from tests.support.safety import block_member, create_report, fetch_items
 
 CONFIG = {
@@ -46,8 +46,8 @@ def moderator(create_moderator):
 
 
 @pytest.fixture
-def stored_ids(client, create_member, member, moderator):
-    """The ids of stored rows, by the name of the path parameter or body field that takes them."""
+def known_values(client, create_member, member, moderator):
+    """Valid values that cannot be generated, by the name of their path parameter or body field."""
     partner = create_member()
     match_id = create_match(member, partner)
     send_message(partner, match_id)
@@ -64,6 +64,9 @@ def stored_ids(client, create_member, member, moderator):
         "report_id": create_report(client, create_member(), partner),
         "request_id": fetch_items(client, moderator, "/moderation/verifications")[0]["id"],
         "key": upload_image(client, member, "document")["key"],
+        "day": ROUND_DAY.isoformat(),
+        "email": member.email,
+        "refreshToken": partner.refresh_token,
         "targetUserId": str(partner.id),
         "imageKeys": [image_key],
         "photoKeys": [upload_image(client, member)["key"]],
@@ -71,20 +74,20 @@ def stored_ids(client, create_member, member, moderator):
 
 
 @pytest.fixture
-def check_case(server_url, stored_ids):
-    """Return a function that sends a case as generated, and again with the ids of stored rows."""
+def check_case(server_url, known_values):
+    """Return a function that sends a case as generated, and again with `known_values`."""
 
-    def replace_ids(values):
+    def replace_values(values):
         if not isinstance(values, dict):
             return values
-        return {name: stored_ids.get(name, value) for name, value in values.items()}
+        return {name: known_values.get(name, value) for name, value in values.items()}
 
     def check(case, account):
         case.call_and_validate(server_url, headers=account.headers, checks=CHECKS)
         # A generated id gives 404, before most of the operation has run.
-        stored_values = replace_ids(case.path_parameters), replace_ids(case.body)
-        if stored_values != (case.path_parameters, case.body):
-            case.path_parameters, case.body = stored_values
+        replaced_values = replace_values(case.path_parameters), replace_values(case.body)
+        if replaced_values != (case.path_parameters, case.body):
+            case.path_parameters, case.body = replaced_values
             case.call_and_validate(server_url, headers=account.headers, checks=CHECKS)
 
     return check
