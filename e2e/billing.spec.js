@@ -1,7 +1,6 @@
-import { changeDeviceSettings, expect, test } from './support';
+import { changeDeviceSettings, expect, openFromProfileTab, test } from './support';
 import { emitBillingEvent, startCheckout } from './support/billing';
 import { createMatchedPair, openConversation, submitMessage } from './support/chat';
-import { openFromProfileTab } from './support/profileForms';
 
 test.describe('in the open chat of a subscriber', () => {
   let man;

@@ -1,4 +1,4 @@
-import { expect, goOffline, swipeElement, test } from './support';
+import { expect, goOffline, pressButton, swipeElement, test } from './support';
 import { getTopCard } from './support/candidates';
 
 const EMPTY_TEXT = 'No one matches yet — widen your filters.';
@@ -70,9 +70,9 @@ test('liked and skipped members do not reappear after a report and a restart', a
   const reported = await createMember({ nickname: 'Mei', prefecture: '27' });
   const page = await openApp(await createMember({ gender: 'man' }));
   await expect(getTopCard(page, liked)).toBeVisible();
-  await page.getByRole('button', { name: 'Like', exact: true }).click();
+  await pressButton(page, 'Like');
   await expect(getTopCard(page, skipped)).toBeVisible();
-  await page.getByRole('button', { name: 'Skip', exact: true }).click();
+  await pressButton(page, 'Skip');
   await page.getByRole('button', { name: 'Report Mei' }).click();
   await page.getByRole('button', { name: 'Fake' }).click();
   await expect(page.getByText('Report sent')).toBeVisible();
@@ -80,7 +80,7 @@ test('liked and skipped members do not reappear after a report and a restart', a
   await page.reload();
 
   await expect(getTopCard(page, reported)).toBeVisible();
-  await page.getByRole('button', { name: 'Skip', exact: true }).click();
+  await pressButton(page, 'Skip');
   await expect(page.getByText(EMPTY_TEXT)).toBeVisible();
 });
 

@@ -1,6 +1,5 @@
-import { dropNextResponse, expect, holdRoute, test } from './support';
-import { findPostButton, openFeed, publishPost, submitPost } from './support/feed';
-import { pressSheetButton } from './support/safety';
+import { dropNextResponse, expect, holdRoute, openTab, pressSheetButton, test } from './support';
+import { getPostButton, publishPost, submitPost } from './support/feed';
 
 test("a post's tile opens the member's posts at that post", async ({ createMember, openApp }) => {
   const member = await createMember();
@@ -21,13 +20,13 @@ test('a retry after a lost response leaves one post, with the edited caption', a
   t,
 }) => {
   const page = await openApp(await createMember());
-  await openFeed(page, t);
+  await openTab(page, t, 'feed');
   await dropNextResponse(page, 'POST /posts');
   await submitPost(page, t, 'Front nine in 64');
   await page.getByText(/^Can’t connect/).waitFor();
 
   await page.getByRole('textbox', { name: 'Caption' }).fill('Front nine in 46');
-  await findPostButton(page, t).click();
+  await getPostButton(page, t).click();
 
   await expect(page.getByRole('article')).toHaveText([/Front nine in 46/]);
 });
@@ -39,7 +38,7 @@ test('a like made while the next page loads stays', async ({ createMember, openA
   }
   const page = await openApp(member);
   const findPost = (caption) => page.getByRole('article').filter({ hasText: caption });
-  await openFeed(page, t);
+  await openTab(page, t, 'feed');
   await findPost('Post 21.').hover();
   const releaseNextPage = await holdRoute(page, 'GET /posts');
   await page.mouse.wheel(0, 20_000);
@@ -66,7 +65,7 @@ test("a block from a member's posts returns to the Feed without them", async ({
     await publishPost(author, `Post ${number}`);
   }
   const page = await openApp(reader);
-  await openFeed(page, t);
+  await openTab(page, t, 'feed');
   await page.getByRole('button', { name: /^Ren/ }).first().click();
   await page.getByRole('button', { name: 'See all' }).click();
   await page.getByRole('button', { name: 'Report post by Ren' }).first().click();

@@ -1,15 +1,19 @@
 import {
   changeDeviceSettings,
   expect,
+  getButton,
   goOffline,
   goOnline,
+  openSettings,
+  pressButton,
+  pressRow,
+  pressSheetButton,
   sendMessage,
   test as baseTest,
 } from './support';
 import { submitSignInForm } from './support/authForms';
 import { createMatchedPair } from './support/chat';
-import { findBanner, NEW_INSTALL_SETTINGS } from './support/notifications';
-import { openSettings, pressRow, pressSheetButton } from './support/safety';
+import { getBanner, NEW_INSTALL_SETTINGS } from './support/notifications';
 
 /** Resolves to the next push token that the app registers. */
 async function waitForPushToken(page) {
@@ -48,7 +52,7 @@ test('a banner opens the conversation of its message', async ({
 }) => {
   await receiveMessage();
 
-  await findBanner(page, t, 'message', 'Aoi').click();
+  await getBanner(page, t, 'message', 'Aoi').click();
 
   await expect(page.getByRole('article')).toContainText('Tee time Saturday?');
 });
@@ -67,7 +71,7 @@ test('a system notification opens the conversation of its message', async ({
 test('a system notification closes the sheet that was open', async ({
   phone: { page, receiveMessage },
 }) => {
-  await page.getByRole('button', { name: 'Filters', exact: true }).first().click();
+  await getButton(page, 'Filters').first().click();
   await changeDeviceSettings(page, { isScreenLocked: true });
   await receiveMessage();
 
@@ -84,7 +88,7 @@ test('allowing notifications after the first like registers the device', async (
   await createMember();
   const man = await createMember({ gender: 'man' });
   const page = await openApp(man, { deviceSettings: NEW_INSTALL_SETTINGS });
-  await page.getByRole('button', { name: 'Like', exact: true }).click();
+  await pressButton(page, 'Like');
 
   await Promise.all([
     waitForPushToken(page),
@@ -92,7 +96,7 @@ test('allowing notifications after the first like registers the device', async (
   ]);
   await man.api.post('/dev/push/test-messages');
 
-  await expect(findBanner(page, t, 'like', 'Test Golfer')).toBeVisible();
+  await expect(getBanner(page, t, 'like', 'Test Golfer')).toBeVisible();
 });
 
 test('permission that is granted in the system settings takes effect on return', async ({

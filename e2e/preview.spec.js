@@ -1,5 +1,4 @@
-import { expect, test as baseTest } from './support';
-import { openSettings, pressRow } from './support/safety';
+import { expect, openSettings, pressRow, test as baseTest } from './support';
 
 const test = baseTest.extend({
   desktop: async ({ createContext }, provide) => {

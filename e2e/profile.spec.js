@@ -1,11 +1,14 @@
-import { approveVerification, expect, getImagePath, test } from './support';
-import { enterCode, fillSignUpForm } from './support/authForms';
 import {
-  addLibraryPhotos,
-  fillBasicsStep,
+  approveVerification,
+  expect,
+  getImagePath,
   openFromProfileTab,
-  openPhotosStep,
-} from './support/profileForms';
+  pressButton,
+  test,
+} from './support';
+import { enterCode, fillSignUpForm } from './support/authForms';
+import { addLibraryPhotos } from './support/photos';
+import { fillBasicsStep, openPhotosStep } from './support/profileForms';
 
 // 20 code points: a joined emoji of five, and 15 characters outside the basic plane.
 const NICKNAME_AT_LIMIT = `👨‍👩‍👧${'𠮷'.repeat(15)}`;
@@ -123,7 +126,7 @@ test('a member deletes the account before creating a profile', async ({ accounts
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('button', { name: 'Delete my account instead' }).click();
   await page.getByRole('checkbox').click();
-  await page.getByRole('button', { name: 'Delete my account', exact: true }).click();
+  await pressButton(page, 'Delete my account');
 
   await expect(page.getByRole('button', { name: 'Create an account' })).toBeVisible();
   await expect(account.api.get('/me')).rejects.toThrow('invalid_token');

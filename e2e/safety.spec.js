@@ -1,19 +1,18 @@
-import { expect, goOffline, sendMessage, test } from './support';
+import {
+  expect,
+  goOffline,
+  openSettings,
+  openTab,
+  pressRow,
+  pressSheetButton,
+  sendMessage,
+  test,
+} from './support';
 import { submitSignInForm } from './support/authForms';
 import { getTopCard } from './support/candidates';
 import { createMatchedPair, openConversation } from './support/chat';
 import { publishPost } from './support/feed';
-import {
-  blockTopCandidate,
-  openReportSheet,
-  openSettings,
-  pressRow,
-  pressSheetButton,
-} from './support/safety';
-
-function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
-}
+import { blockTopCandidate, openReportSheet } from './support/safety';
 
 test('the blocked author of a cached post is in no list after an offline restart', async ({
   createMember,
@@ -28,8 +27,8 @@ test('the blocked author of a cached post is in no list after an offline restart
     await sender.api.put(`/likes/${member.userId}`);
   }
   const page = await openApp(member);
-  for (const tabName of ['Likes', 'Feed', 'Discover']) {
-    await openTab(page, tabName);
+  for (const tabKey of ['likes', 'feed', 'candidates']) {
+    await openTab(page, t, tabKey);
     await page
       .getByRole('button', { name: /\bRen\b/ })
       .first()
@@ -40,8 +39,8 @@ test('the blocked author of a cached post is in no list after an offline restart
   await goOffline(page);
   await page.reload();
 
-  for (const tabName of ['Likes', 'Feed', 'Discover']) {
-    await openTab(page, tabName);
+  for (const tabKey of ['likes', 'feed', 'candidates']) {
+    await openTab(page, t, tabKey);
     await expect(page.getByRole('button', { name: /\bYui\b/ }).first()).toBeVisible();
     await expect(page.getByText(/\bRen\b/)).toHaveCount(0);
   }
@@ -60,7 +59,7 @@ test('an unblocked member returns to Discover', async ({ createMember, openApp, 
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
-  await openTab(page, 'Discover');
+  await openTab(page, t, 'candidates');
   await expect(getTopCard(page, target)).toBeVisible();
 });
 

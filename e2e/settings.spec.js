@@ -1,8 +1,16 @@
 import fs from 'node:fs/promises';
 
-import { dropNextResponse, expect, goOffline, sendMessage, test } from './support';
+import {
+  dropNextResponse,
+  expect,
+  goOffline,
+  openSettings,
+  pressRow,
+  pressSheetButton,
+  sendMessage,
+  test,
+} from './support';
 import { createMatchedPair, openConversation, submitMessage } from './support/chat';
-import { openSettings, pressRow, pressSheetButton } from './support/safety';
 
 async function deleteAccount(page, t) {
   await openSettings(page, t);

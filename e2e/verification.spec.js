@@ -1,5 +1,5 @@
-import { expect, getImagePath, test } from './support';
-import { addLibraryPhotos, openFromProfileTab } from './support/profileForms';
+import { expect, getImagePath, openFromProfileTab, test } from './support';
+import { addLibraryPhotos } from './support/photos';
 
 async function rejectVerification(moderator, reason) {
   const { items } = await moderator.api.get('/moderation/verifications');

@@ -1,10 +1,9 @@
-import { expect, test } from '../support';
+import { expect, openSettings, openTab, pressButton, test } from '../support';
 import { findCalendarDay } from '../support/calendar';
 import { getTopCard, openFilters } from '../support/candidates';
 import { submitMessage } from '../support/chat';
-import { openFeed, submitPost } from '../support/feed';
+import { submitPost } from '../support/feed';
 import { proposeRound, ROUND_DAY } from '../support/rounds';
-import { openSettings } from '../support/safety';
 
 test('a woman has no Plans entry in Settings and uses every feature without a plan', async ({
   createMember,
@@ -17,31 +16,30 @@ test('a woman has no Plans entry in Settings and uses every feature without a pl
   await createMember({ nickname: 'Emi', verification: 'none' });
   await man.api.put(`/likes/${woman.userId}`);
   const page = await openApp(woman);
-  const pressButton = (name) => page.getByRole('button', { name, exact: true }).click();
 
   await test.step('marks a day', async () => {
-    await pressButton('Calendar');
+    await pressButton(page, 'Calendar');
     await (await findCalendarDay(page, t, ROUND_DAY)).click();
     await expect
       .poll(() => woman.api.get('/me/availability'))
       .toMatchObject({ items: [{ day: ROUND_DAY }] });
-    await pressButton('Back');
+    await pressButton(page, 'Back');
   });
 
   await test.step('searches with a filter', async () => {
     await openFilters(page, t);
     await page.getByRole('checkbox', { name: 'Advanced' }).click();
-    await pressButton('Apply');
+    await pressButton(page, 'Apply');
     await expect(getTopCard(page, man)).toBeVisible();
   });
 
   await test.step('likes and matches', async () => {
-    await pressButton('Like');
+    await pressButton(page, 'Like');
     await expect(page.getByRole('dialog', { name: "It's a match" })).toBeVisible();
   });
 
   await test.step('sends a message', async () => {
-    await pressButton('Open chat');
+    await pressButton(page, 'Open chat');
     await submitMessage(page, t, 'Tee time Saturday?');
     await expect(page.getByText(/\bSent\b/)).toBeVisible();
   });
@@ -49,13 +47,13 @@ test('a woman has no Plans entry in Settings and uses every feature without a pl
   await test.step('accepts a round', async () => {
     const [match] = (await man.api.get('/matches')).items;
     await proposeRound(man, match.id);
-    await pressButton('Accept');
+    await pressButton(page, 'Accept');
     await expect(page.getByText('Round confirmed', { exact: true })).toBeVisible();
-    await pressButton('Back');
+    await pressButton(page, 'Back');
   });
 
   await test.step('posts', async () => {
-    await openFeed(page, t);
+    await openTab(page, t, 'feed');
     await submitPost(page, t, 'Front nine in 46');
     await expect(page.getByRole('article')).toContainText('Front nine in 46');
   });

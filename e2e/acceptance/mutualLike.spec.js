@@ -1,4 +1,4 @@
-import { expect, test } from '../support';
+import { expect, pressButton, test } from '../support';
 
 test('mutual likes create one match and show both members the match sheet', async ({
   createMember,
@@ -9,8 +9,8 @@ test('mutual likes create one match and show both members the match sheet', asyn
   const womanPage = await openApp(woman);
   const manPage = await openApp(man);
 
-  await manPage.getByRole('button', { name: 'Like', exact: true }).click();
-  await womanPage.getByRole('button', { name: 'Like', exact: true }).click();
+  await pressButton(manPage, 'Like');
+  await pressButton(womanPage, 'Like');
 
   await expect(womanPage.getByRole('dialog', { name: "It's a match" })).toContainText('Ren');
   await expect(manPage.getByRole('dialog', { name: "It's a match" })).toContainText('Aoi');

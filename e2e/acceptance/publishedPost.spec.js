@@ -1,6 +1,6 @@
-import { expect, test } from '../support';
+import { expect, openTab, test } from '../support';
 import { getTopCard } from '../support/candidates';
-import { openFeed, publishPost, submitPost } from '../support/feed';
+import { publishPost, submitPost } from '../support/feed';
 
 test('a post with two images appears at the top of the Feed and on Profile Detail', async ({
   createMember,
@@ -11,7 +11,7 @@ test('a post with two images appears at the top of the Feed and on Profile Detai
   await publishPost(reader, 'An older post');
   const author = await createMember();
   const page = await openApp(author);
-  await openFeed(page, t);
+  await openTab(page, t, 'feed');
 
   await submitPost(page, t, 'Front nine in 46', ['scene-fuji-fairway', 'scene-clubhouse-lunch']);
 

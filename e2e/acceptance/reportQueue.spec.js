@@ -1,5 +1,5 @@
-import { expect, test } from '../support';
-import { openReportSheet, pressSheetButton } from '../support/safety';
+import { expect, pressSheetButton, test } from '../support';
+import { openReportSheet } from '../support/safety';
 
 test('a report of solicitation is confirmed and appears in the moderator queue', async ({
   createMember,

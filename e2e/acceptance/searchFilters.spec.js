@@ -1,5 +1,5 @@
 import { AVERAGE_SCORE_RANGE } from '../../src/utils/golf';
-import { expect, test } from '../support';
+import { expect, pressButton, test } from '../support';
 import { dragThumb, getTopCard, openFilters, selectPrefectures } from '../support/candidates';
 
 test('only profiles that meet the prefecture, level and score filters are shown', async ({
@@ -29,6 +29,6 @@ test('only profiles that meet the prefecture, level and score filters are shown'
   await page.getByRole('button', { name: 'Apply' }).click();
 
   await expect(getTopCard(page, matchingMember)).toBeVisible();
-  await page.getByRole('button', { name: 'Skip', exact: true }).click();
+  await pressButton(page, 'Skip');
   await expect(page.getByText('No one matches yet — widen your filters.')).toBeVisible();
 });

@@ -1,5 +1,5 @@
-import { expect, test } from '../support';
-import { findPostButton, openFeed } from '../support/feed';
+import { expect, openTab, test } from '../support';
+import { getPostButton } from '../support/feed';
 
 test('a member with pending verification is prompted to verify instead of posting', async ({
   createMember,
@@ -8,9 +8,9 @@ test('a member with pending verification is prompted to verify instead of postin
 }) => {
   const member = await createMember({ verification: 'pending' });
   const page = await openApp(member);
-  await openFeed(page, t);
+  await openTab(page, t, 'feed');
 
-  await findPostButton(page, t).click();
+  await getPostButton(page, t).click();
 
   await expect(page.getByRole('heading', { name: 'Verify to post' })).toBeVisible();
   expect((await member.api.get('/posts')).items).toEqual([]);

@@ -1,4 +1,5 @@
-import { test as baseTest, expect, matchMembers, sendMessage, uploadImage } from '../support';
+import { test as baseTest, expect, matchMembers, sendMessage } from '../support';
+import { publishPost } from '../support/feed';
 import { confirmAction } from './dialogs';
 
 const test = baseTest.extend({
@@ -15,11 +16,6 @@ const test = baseTest.extend({
 function reportMember(reporter, target, fields) {
   const body = { targetUserId: target.userId, reason: 'solicitation', ...fields };
   return reporter.api.post('/reports', body);
-}
-
-async function publishPost(author, caption) {
-  const imageKeys = [await uploadImage(author, 'post', 'scene-bunker')];
-  return author.api.post('/posts', { imageKeys, caption });
 }
 
 test('suspending refuses the requests of the target', async ({ openReports, reporter, target }) => {

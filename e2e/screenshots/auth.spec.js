@@ -1,12 +1,8 @@
 import { addToDay, getToday } from '../../src/utils/days';
-import { captureScreen, expect, failRoute, holdRoute, test } from '../support';
+import { captureScreen, expect, failRoute, holdRoute, pressButton, test } from '../support';
 import { enterCode, fillSignUpForm, submitSignInForm } from '../support/authForms';
 
 const CREDENTIALS = { email: 'hinata@example.com', password: 'fairway-2027' };
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function captureWithText(page, text, name) {
   await expect(page.getByText(text).last()).toBeVisible();

@@ -4,10 +4,10 @@ import {
   expect,
   goOffline,
   holdRoute,
+  openFromProfileTab,
   test,
 } from '../support';
 import { completeCheckout, emitBillingEvent } from '../support/billing';
-import { openFromProfileTab } from '../support/profileForms';
 
 function openPlans(page, t) {
   return openFromProfileTab(page, t, t('billing:title'));

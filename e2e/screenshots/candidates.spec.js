@@ -1,11 +1,16 @@
 import { AGE_RANGE } from '../../src/features/candidates/filters';
 import { AVERAGE_SCORE_RANGE, PURPOSES } from '../../src/utils/golf';
-import { captureScreen, expect, failRoute, goOffline, holdRoute, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  failRoute,
+  getButton,
+  goOffline,
+  holdRoute,
+  pressButton,
+  test,
+} from '../support';
 import { dragThumb, getTopCard, openFilters, selectPrefectures } from '../support/candidates';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('deck and filters', { tag: '@main' }, async ({ accounts, openApp, t }) => {
   const page = await openApp(await accounts.signInTestLogin('Kenta'));
@@ -23,12 +28,12 @@ test('deck and filters', { tag: '@main' }, async ({ accounts, openApp, t }) => {
   await page.getByRole('switch', { name: t('candidates:filters.freeOnMyDates') }).click();
   await captureScreen(page, 'filters');
 
-  await getButton(page, t('candidates:filters.apply')).click();
+  await pressButton(page, t('candidates:filters.apply'));
   await getButton(page, t('common:actions.like')).click({ trial: true });
   await captureScreen(page, 'deck');
 
   await goOffline(page);
-  await getButton(page, t('common:actions.like')).click();
+  await pressButton(page, t('common:actions.like'));
   await expect(page.getByText(t('common:errors.network_error'))).toBeVisible();
   await captureScreen(page, 'offline');
 });
@@ -92,10 +97,10 @@ test('longest text, no days and empty', { tag: '@main' }, async ({ createMember,
   await expect(page.getByText(t('profileDetail:noSharedDays'))).toBeVisible();
   await captureScreen(page, 'longest-text-profile');
 
-  await getButton(page, t('common:actions.back')).click();
+  await pressButton(page, t('common:actions.back'));
   await openFilters(page, t);
   await page.getByRole('switch', { name: t('candidates:filters.freeOnMyDates') }).click();
-  await getButton(page, t('candidates:filters.apply')).click();
+  await pressButton(page, t('candidates:filters.apply'));
   await getButton(page, t('candidates:empty.changeFilters')).click({ trial: true });
   await captureScreen(page, 'empty');
 });

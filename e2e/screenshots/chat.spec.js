@@ -6,13 +6,16 @@ import {
   goOffline,
   goOnline,
   holdRoute,
+  LONGEST_NICKNAME,
   matchMembers,
+  openTab,
+  pressButton,
   sendMessage,
   test,
 } from '../support';
-import { openConversation, openMatchList, submitMessage } from '../support/chat';
+import { markDays } from '../support/calendar';
+import { openConversation, submitMessage } from '../support/chat';
 
-const LONGEST_NICKNAME = 'ウィークエンドゴルファーのひろしです千葉';
 const LONGEST_MESSAGE = 'The back nine has water on five holes. '.repeat(26).slice(0, 1000);
 
 async function likeEachOther(member, partner) {
@@ -20,13 +23,9 @@ async function likeEachOther(member, partner) {
   await partner.api.put(`/likes/${member.userId}`);
 }
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 test('list and conversation', { tag: '@main' }, async ({ accounts, openApp, t }) => {
   const page = await openApp(await accounts.signInTestLogin('Kenta'));
-  await openMatchList(page, t);
+  await openTab(page, t, 'matches');
   await expect(page.getByText(t('chat:list.newMatches'))).toBeVisible();
   await captureScreen(page, 'list');
 
@@ -53,8 +52,7 @@ test('match sheet', { tag: '@main' }, async ({ accounts, createMember, openApp, 
   const date = await createMember({ gender: 'man', purposes: ['serious_relationship'] });
   const friend = await createMember({ gender: 'man', nickname: LONGEST_NICKNAME });
   const day = addToDay(getToday(), 6, 'day');
-  await misaki.api.put(`/me/availability/${day}`, { slot: 'full' });
-  await date.api.put(`/me/availability/${day}`, { slot: 'full' });
+  await markDays([misaki, date], [day]);
   await likeEachOther(misaki, date);
   await likeEachOther(misaki, friend);
   const page = await openApp(misaki);
@@ -118,7 +116,7 @@ test('list states', async ({ createMember, openApp, t }) => {
       releaseRoute = await holdRoute(blankPage, 'GET /matches');
     },
   });
-  await openMatchList(page, t);
+  await openTab(page, t, 'matches');
   await captureScreen(page, 'list-loading');
 
   releaseRoute();

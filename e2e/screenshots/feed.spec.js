@@ -5,18 +5,19 @@ import {
   getImagePath,
   goOffline,
   holdRoute,
+  openTab,
   test,
 } from '../support';
-import { findPostButton, openFeed, publishPost } from '../support/feed';
-import { addLibraryPhotos } from '../support/profileForms';
+import { getPostButton, publishPost } from '../support/feed';
+import { addLibraryPhotos } from '../support/photos';
 
 test('posts and composing', { tag: '@main' }, async ({ accounts, openApp, t }) => {
   const page = await openApp(await accounts.signInTestLogin('Kenta'));
-  await openFeed(page, t);
+  await openTab(page, t, 'feed');
   await expect(page.getByRole('article').first()).toBeVisible();
   await captureScreen(page, 'posts');
 
-  await findPostButton(page, t).click();
+  await getPostButton(page, t).click();
   const captionField = page.getByRole('textbox', { name: t('feed:compose.caption') });
   await expect(captionField).toBeVisible();
   await captureScreen(page, 'compose-empty');
@@ -29,7 +30,7 @@ test('posts and composing', { tag: '@main' }, async ({ accounts, openApp, t }) =
 
   releaseUploads();
   await captionField.fill('あ'.repeat(301));
-  await findPostButton(page, t).click();
+  await getPostButton(page, t).click();
   await expect(page.getByText(t('feed:compose.captionTooLong', { limit: 300 }))).toBeVisible();
   await captureScreen(page, 'compose-too-long');
 });
@@ -38,8 +39,8 @@ test('loading, error, empty and locked', async ({ createMember, openApp, t }) =>
   const page = await openApp(await createMember({ verification: 'none' }));
   await failRoute(page, 'GET /posts');
   const releaseRoute = await holdRoute(page, 'GET /posts');
-  await openFeed(page, t);
-  await expect(findPostButton(page, t)).toBeVisible();
+  await openTab(page, t, 'feed');
+  await expect(getPostButton(page, t)).toBeVisible();
   await captureScreen(page, 'loading');
 
   releaseRoute();
@@ -51,7 +52,7 @@ test('loading, error, empty and locked', async ({ createMember, openApp, t }) =>
   await expect(page.getByText(t('feed:empty.title'))).toBeVisible();
   await captureScreen(page, 'empty');
 
-  await findPostButton(page, t).click();
+  await getPostButton(page, t).click();
   await expect(page.getByRole('heading', { name: t('feed:verifyToPost.title') })).toBeVisible();
   await captureScreen(page, 'locked');
 });
@@ -69,7 +70,7 @@ test('removed post with the longest text', async ({ createMember, moderator, ope
   const report = reports.items.find(({ targetUserId }) => targetUserId === author.userId);
   await moderator.api.post(`/moderation/reports/${report.id}/resolve`, { action: 'remove_post' });
   const page = await openApp(author);
-  await page.getByRole('tab', { name: t('profile:own.title') }).click();
+  await openTab(page, t, 'profile');
   const postTile = page.getByRole('button', { name: t('feed:member.openPost') });
   await postTile.scrollIntoViewIfNeeded();
   await captureScreen(page, 'removed-tile');
@@ -85,7 +86,7 @@ test('removed post with the longest text', async ({ createMember, moderator, ope
 
 test('offline', async ({ accounts, openApp, t }) => {
   const page = await openApp(await accounts.signInTestLogin('Misaki'));
-  await openFeed(page, t);
+  await openTab(page, t, 'feed');
   await expect(page.getByRole('article').first()).toBeVisible();
 
   await goOffline(page);

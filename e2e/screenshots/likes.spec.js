@@ -1,8 +1,8 @@
-import { captureScreen, expect, failRoute, holdRoute, test } from '../support';
+import { captureScreen, expect, failRoute, holdRoute, openTab, test } from '../support';
 
 test('received and sent', { tag: '@main' }, async ({ accounts, openApp, t }) => {
   const page = await openApp(await accounts.signInTestLogin('Kenta'));
-  await page.getByRole('tab', { name: t('shell:tabs.likes') }).click();
+  await openTab(page, t, 'likes');
   await expect(page.getByRole('button', { name: /^Haruka,? \d+/ })).toBeVisible();
   await captureScreen(page, 'received');
 
@@ -15,7 +15,7 @@ test('loading, error and empty', async ({ createMember, openApp, t }) => {
   const page = await openApp(await createMember());
   const restoreRoute = await failRoute(page, 'GET /likes');
   const releaseRoute = await holdRoute(page, 'GET /likes');
-  await page.getByRole('tab', { name: t('shell:tabs.likes') }).click();
+  await openTab(page, t, 'likes');
   await expect(page.getByRole('tab', { name: t('likes:sent') })).toBeVisible();
   await captureScreen(page, 'loading');
 

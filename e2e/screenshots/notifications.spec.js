@@ -4,22 +4,24 @@ import {
   expect,
   failRoute,
   holdRoute,
+  openSettings,
+  pressButton,
+  pressRow,
   test,
 } from '../support';
-import { findBanner, NEW_INSTALL_SETTINGS } from '../support/notifications';
-import { openSettings, pressRow } from '../support/safety';
+import { getBanner, NEW_INSTALL_SETTINGS } from '../support/notifications';
 
 test('permission prompt and banner', { tag: '@main' }, async ({ createMember, openApp, t }) => {
   const member = await createMember({ gender: 'man' });
   const page = await openApp(member, { deviceSettings: NEW_INSTALL_SETTINGS });
-  await page.getByRole('button', { name: t('common:actions.like'), exact: true }).click();
+  await pressButton(page, t('common:actions.like'));
   await expect(page.getByRole('dialog', { name: t('notifications:prompt.title') })).toBeVisible();
   await captureScreen(page, 'prompt');
 
   await page.getByRole('button', { name: t('notifications:prompt.dismiss') }).click();
   const sender = await createMember({ nickname: 'W'.repeat(20) });
   await sender.api.put(`/likes/${member.userId}`);
-  await expect(findBanner(page, t, 'like', sender.nickname)).toBeVisible();
+  await expect(getBanner(page, t, 'like', sender.nickname)).toBeVisible();
   await captureScreen(page, 'banner');
 });
 

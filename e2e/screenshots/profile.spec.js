@@ -6,11 +6,14 @@ import {
   getImagePath,
   goOffline,
   holdRoute,
+  openSettings,
+  openTab,
   pickPhotos,
+  pressButton,
   test,
 } from '../support';
+import { addLibraryPhotos } from '../support/photos';
 import {
-  addLibraryPhotos,
   fillBasicsStep,
   fillGolfStep,
   fillPurposesStep,
@@ -19,12 +22,8 @@ import {
 
 const PHOTO_PATHS = ['woman-02', 'scene-fuji-fairway', 'scene-club-bag'].map(getImagePath);
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function openProfileTab(page, t) {
-  await page.getByRole('tab', { name: t('profile:own.title') }).click();
+  await openTab(page, t, 'profile');
   await expect(page.getByRole('button', { name: t('profile:editor.title') })).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 }

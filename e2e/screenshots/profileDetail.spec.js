@@ -1,7 +1,16 @@
-import { captureScreen, expect, failRoute, holdRoute, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  failRoute,
+  getButton,
+  holdRoute,
+  openTab,
+  pressButton,
+  test,
+} from '../support';
 
 async function openReceivedLike(page, t, nickname) {
-  await page.getByRole('tab', { name: t('shell:tabs.likes') }).click();
+  await openTab(page, t, 'likes');
   await expect(page.getByRole('button', { name: t('likes:skip', { nickname }) })).toBeVisible();
   await page.getByRole('button', { name: new RegExp(`^${nickname},? \\d+`) }).click();
 }
@@ -9,21 +18,20 @@ async function openReceivedLike(page, t, nickname) {
 test('relationships', { tag: '@main' }, async ({ accounts, openApp, t }) => {
   const nickname = 'Yui';
   const page = await openApp(await accounts.signInTestLogin('Kenta'));
-  const getButton = (key) => page.getByRole('button', { name: t(key, { nickname }), exact: true });
 
   await openReceivedLike(page, t, nickname);
   await expect(page.getByText(t('profileDetail:about'))).toBeVisible();
   await captureScreen(page, 'likes-you');
 
-  await getButton('profileDetail:blockMember').scrollIntoViewIfNeeded();
+  await getButton(page, t('profileDetail:blockMember', { nickname })).scrollIntoViewIfNeeded();
   await captureScreen(page, 'end');
 
-  await getButton('likes:likeBack').click();
-  await getButton('chat:matchSheet.keepBrowsing').click();
-  await getButton('likes:openChat').click({ trial: true });
+  await pressButton(page, t('likes:likeBack'));
+  await pressButton(page, t('chat:matchSheet.keepBrowsing'));
+  await getButton(page, t('likes:openChat')).click({ trial: true });
   await captureScreen(page, 'matched');
 
-  await getButton('common:actions.back').click();
+  await pressButton(page, t('common:actions.back'));
   await page.getByRole('tab', { name: t('likes:sent') }).click();
   await page.getByRole('button', { name: /^Sakura/ }).click();
   await expect(page.getByText(t('likes:liked'))).toBeVisible();
@@ -34,7 +42,7 @@ test('loading, error and own profile', async ({ accounts, openApp, t }) => {
   const page = await openApp(await accounts.signInTestLogin('Misaki'));
   const restoreRoute = await failRoute(page, 'GET /profiles/*');
   const releaseRoute = await holdRoute(page, 'GET /profiles/*');
-  await page.getByRole('tab', { name: t('shell:tabs.profile') }).click();
+  await openTab(page, t, 'profile');
   await page.getByRole('button', { name: t('profile:own.preview') }).click();
   await expect(page.getByRole('button', { name: t('common:actions.back') })).toBeVisible();
   await captureScreen(page, 'loading');

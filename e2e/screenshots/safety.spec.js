@@ -4,13 +4,15 @@ import {
   failRoute,
   goOffline,
   holdRoute,
+  LONGEST_NICKNAME,
   matchMembers,
+  openSettings,
+  pressRow,
+  pressSheetButton,
   test,
 } from '../support';
 import { openConversation } from '../support/chat';
-import { openReportSheet, openSettings, pressRow, pressSheetButton } from '../support/safety';
-
-const LONGEST_NICKNAME = 'ウィークエンドゴルファーのひろしです千葉';
+import { openReportSheet } from '../support/safety';
 
 test('report and block', { tag: '@main' }, async ({ accounts, openApp, t }) => {
   const member = await accounts.signInTestLogin('Misaki');

@@ -1,6 +1,13 @@
-import { captureScreen, expect, goOffline, sendMessage, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  goOffline,
+  openSettings,
+  pressRow,
+  sendMessage,
+  test,
+} from '../support';
 import { createMatchedPair, openConversation, submitMessage } from '../support/chat';
-import { openSettings, pressRow } from '../support/safety';
 
 async function captureSheet(page, rowTitle, name) {
   await pressRow(page, rowTitle);

@@ -5,9 +5,10 @@ import {
   failRoute,
   getImagePath,
   holdRoute,
+  openFromProfileTab,
   test,
 } from '../support';
-import { addLibraryPhotos, openFromProfileTab } from '../support/profileForms';
+import { addLibraryPhotos } from '../support/photos';
 
 test('verification', { tag: '@main' }, async ({ accounts, moderator, openApp, t }) => {
   const member = await accounts.signInTestLogin('Takumi');

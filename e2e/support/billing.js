@@ -1,4 +1,4 @@
-export function findStoreSheet(page) {
+function getStoreSheet(page) {
   return page.getByRole('dialog', { name: 'Test Store' });
 }
 
@@ -6,12 +6,12 @@ export function findStoreSheet(page) {
 export async function startCheckout(page, t, price) {
   await page.getByRole('radio', { name: price }).click();
   await page.getByRole('button', { name: t('billing:purchase.action', { price }) }).click();
-  await findStoreSheet(page).waitFor();
+  await getStoreSheet(page).waitFor();
 }
 
 export async function completeCheckout(page, t, price) {
   await startCheckout(page, t, price);
-  await findStoreSheet(page).getByRole('button', { name: 'Pay' }).click();
+  await getStoreSheet(page).getByRole('button', { name: 'Pay' }).click();
 }
 
 /** Makes the fake provider report an event of `type` for the subscription of `member`. */

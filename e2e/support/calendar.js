@@ -1,10 +1,11 @@
 import 'dayjs/locale/ja';
 
 import { getToday, parseDay } from '../../src/utils/days';
+import { openTab } from './navigation';
 
 /** Opens Calendar from any tab. */
 export async function openCalendar(page, t) {
-  await page.getByRole('tab', { name: t('shell:tabs.profile') }).click();
+  await openTab(page, t, 'profile');
   await page.getByRole('button', { name: t('profile:own.availability') }).click();
 }
 

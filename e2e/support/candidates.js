@@ -1,6 +1,8 @@
 // Operates Discover and its filters.
 import { expect } from '@playwright/test';
 
+import { pressButton } from './controls';
+
 /** The covered card is hidden from accessibility, so this matches only the top card. */
 export function getTopCard(page, { nickname }) {
   return page.getByRole('button', { name: new RegExp(`^${nickname},? \\d+`) });
@@ -8,7 +10,7 @@ export function getTopCard(page, { nickname }) {
 
 /** Waits for the animation, during which a click would scroll the sheet's clipped container. */
 export async function openFilters(page, t) {
-  await page.getByRole('button', { name: t('candidates:filters.title'), exact: true }).click();
+  await pressButton(page, t('candidates:filters.title'));
   await expect(page.getByText(t('candidates:filters.apply'))).toBeInViewport({ ratio: 1 });
 }
 

@@ -1,11 +1,9 @@
+import { pressButton } from './controls';
 import { matchMembers } from './members';
-
-export function openMatchList(page, t) {
-  return page.getByRole('tab', { name: t('shell:tabs.matches') }).click();
-}
+import { openTab } from './navigation';
 
 export async function openConversation(page, t, nickname) {
-  await openMatchList(page, t);
+  await openTab(page, t, 'matches');
   await page.getByRole('button', { name: new RegExp(`^${nickname}`) }).click();
   await page.getByRole('button', { name: t('chat:header.menu') }).waitFor();
 }
@@ -13,7 +11,7 @@ export async function openConversation(page, t, nickname) {
 /** Types `body` into the open conversation and presses Send. */
 export async function submitMessage(page, t, body) {
   await page.getByRole('textbox', { name: t('chat:composer.label') }).fill(body);
-  await page.getByRole('button', { name: t('chat:composer.send'), exact: true }).click();
+  await pressButton(page, t('chat:composer.send'));
 }
 
 /** Matches the woman Aoi with the man Ren. `manFields` are options of `createMember`. */

@@ -7,6 +7,8 @@ import { io } from 'socket.io-client';
 
 import { SERVER_DIRECTORY } from './apiServer';
 
+export const LONGEST_NICKNAME = 'ウィークエンドゴルファーのひろしです千葉';
+
 /** Returns the path of an image in server/dev/images, such as `woman-01` or `scene-bunker`. */
 export function getImagePath(imageName) {
   return path.join(SERVER_DIRECTORY, 'dev/images', `${imageName}.webp`);

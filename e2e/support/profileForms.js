@@ -1,16 +1,5 @@
-import { pickPhotos } from './device';
-
 function pressContinue(page, t) {
   return page.getByRole('button', { name: t('common:actions.continue') }).click();
-}
-
-/** Presses the button `buttonName` and picks the files at `paths` from the photo library. */
-export async function addLibraryPhotos(page, t, buttonName, ...paths) {
-  await page.getByRole('button', { name: buttonName, exact: true }).click();
-  await pickPhotos(
-    page.getByRole('button', { name: t('photos:sources.library.action') }),
-    ...paths,
-  );
 }
 
 export async function fillBasicsStep(page, t) {
@@ -39,10 +28,4 @@ export async function openPhotosStep(page, t, bio) {
   await pressContinue(page, t);
   await fillPurposesStep(page, t, bio);
   await pressContinue(page, t);
-}
-
-/** Opens the Profile tab and presses its button whose name starts with `buttonName`. */
-export async function openFromProfileTab(page, t, buttonName) {
-  await page.getByRole('tab', { name: t('profile:own.title') }).click();
-  await page.getByRole('button', { name: new RegExp(`^${buttonName}`) }).click();
 }
