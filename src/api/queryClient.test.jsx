@@ -9,6 +9,7 @@ import {
   fakeApi,
   fakeNetwork,
   fakeSocket,
+  pressButton,
   quitApp,
   renderScreen,
 } from '../testing';
@@ -88,7 +89,7 @@ test('an offline mutation fails with a toast and is not replayed', async () => {
   const { user } = await renderLoadedScreen();
   await fakeNetwork.setOnline(false);
 
-  await user.press(screen.getByRole('button', { name: 'Like' }));
+  await pressButton(user, 'Like');
   await screen.findByText(/Can’t connect/);
   await fakeNetwork.setOnline(true);
   await fakeSocket.waitForConnection();

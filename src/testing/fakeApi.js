@@ -74,6 +74,10 @@ export const fakeApi = {
     return requests.filter((request) => matchRoute(route, request));
   },
 
+  getBodies(route) {
+    return fakeApi.getRequests(route).map(({ body }) => body);
+  },
+
   reset() {
     handlers = [];
     requests = [];

@@ -10,8 +10,9 @@ function SignOutScreen() {
 }
 
 async function expectRevocation(refreshToken) {
-  const getBodies = () => fakeApi.getRequests('POST /auth/logout').map(({ body }) => body);
-  await waitFor(() => expect(getBodies()).toContainEqual({ refreshToken }));
+  await waitFor(() =>
+    expect(fakeApi.getBodies('POST /auth/logout')).toContainEqual({ refreshToken }),
+  );
 }
 
 test('a sign-out revokes the refresh token', async () => {

@@ -8,6 +8,7 @@ import {
   buildPublicProfile,
   fakeApi,
   fakeSocket,
+  pressButton,
   renderScreen,
 } from '../../testing';
 import { useChatEvents } from './events';
@@ -113,5 +114,5 @@ export async function renderConversation({ match }, options) {
 
 export async function submitMessage(user, body) {
   await user.paste(screen.getByLabelText('Message'), body);
-  await user.press(screen.getByRole('button', { name: 'Send' }));
+  await pressButton(user, 'Send');
 }

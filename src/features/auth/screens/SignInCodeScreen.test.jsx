@@ -22,7 +22,7 @@ test('submits full-width digits once, at the sixth', async () => {
   await enterText('6-digit code', '４８２９１３');
 
   await screen.findByText('Signed in');
-  expect(fakeApi.getRequests('POST /auth/login').map(({ body }) => body)).toEqual([
+  expect(fakeApi.getBodies('POST /auth/login')).toEqual([
     { email: 'misaki@example.com', code: '482913' },
   ]);
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fakeApi, fakeNetwork } from '../../../testing';
+import { fakeApi, fakeNetwork, pressButton } from '../../../testing';
 import { serveProfiles } from '../../likes/testing';
 import { removeCachedMember } from '../../safety/memberCache';
 import { buildCandidates, findTopCard, renderCandidates, waitForIdleQueries } from '../testing';
@@ -16,7 +16,7 @@ describe.each([
   test('is sent once for the top card', async () => {
     const { user } = await renderCandidates();
 
-    await user.press(await screen.findByRole('button', { name: button }));
+    await pressButton(user, button);
     await findTopCard(second);
     await waitForIdleQueries();
 
@@ -29,7 +29,7 @@ describe.each([
     fakeApi.hold(route);
     const { user } = await renderCandidates();
 
-    await user.press(await screen.findByRole('button', { name: button }));
+    await pressButton(user, button);
 
     expect(await findTopCard(second)).toBeOnTheScreen();
   });
@@ -38,7 +38,7 @@ describe.each([
     fakeApi.failOn(route, 503, 'database_unavailable');
     const { user } = await renderCandidates();
 
-    await user.press(await screen.findByRole('button', { name: button }));
+    await pressButton(user, button);
 
     expect(await screen.findByText(/unavailable right now/)).toBeOnTheScreen();
     expect(await findTopCard(first)).toBeOnTheScreen();
@@ -47,7 +47,7 @@ describe.each([
   test('is not replayed after failing offline', async () => {
     const { user } = await renderCandidates();
     await fakeNetwork.setOnline(false);
-    await user.press(await screen.findByRole('button', { name: button }));
+    await pressButton(user, button);
     await screen.findByText(/Can’t connect/);
 
     await fakeNetwork.setOnline(true);
@@ -60,7 +60,7 @@ describe.each([
     fakeApi.failOn(route, 404, 'member_not_found');
     const { user } = await renderCandidates();
 
-    await user.press(await screen.findByRole('button', { name: button }));
+    await pressButton(user, button);
     await screen.findByText('This member is no longer available.');
     await waitForIdleQueries();
 
@@ -71,7 +71,7 @@ describe.each([
 test('a like gives haptic feedback', async () => {
   const { user, platform } = await renderCandidates();
 
-  await user.press(await screen.findByRole('button', { name: 'Like' }));
+  await pressButton(user, 'Like');
   await findTopCard(second);
 
   expect(platform.haptics.triggerFeedback).toHaveBeenCalledWith('impact');
@@ -83,7 +83,7 @@ describe('Undo', () => {
 
   test('deletes the skip and returns its card to the top', async () => {
     const { user } = await renderCandidates();
-    await user.press(await screen.findByRole('button', { name: 'Skip' }));
+    await pressButton(user, 'Skip');
     await findTopCard(second);
 
     await user.press(await findEnabledUndo());
@@ -95,7 +95,7 @@ describe('Undo', () => {
   test('is offered in the empty state after the last card was skipped', async () => {
     serveProfiles([first]);
     const { user } = await renderCandidates();
-    await user.press(await screen.findByRole('button', { name: 'Skip' }));
+    await pressButton(user, 'Skip');
     await screen.findByText(/^No one matches yet/);
 
     await user.press(await findEnabledUndo());
@@ -105,7 +105,7 @@ describe('Undo', () => {
 
   test('does not restore a member who was blocked after the skip', async () => {
     const { user } = await renderCandidates();
-    await user.press(await screen.findByRole('button', { name: 'Skip' }));
+    await pressButton(user, 'Skip');
     await findEnabledUndo();
     await removeCachedMember(first.userId);
 
@@ -119,7 +119,7 @@ describe('Undo', () => {
     fakeApi.hold('PUT /skips/:userId');
     const { user } = await renderCandidates();
 
-    await user.press(await screen.findByRole('button', { name: 'Skip' }));
+    await pressButton(user, 'Skip');
     await findTopCard(second);
 
     expect(screen.getByRole('button', { name: 'Undo last skip' })).toBeDisabled();

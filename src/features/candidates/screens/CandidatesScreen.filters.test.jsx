@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { formatDay } from '../../../i18n';
-import { fakeApi } from '../../../testing';
+import { fakeApi, pressButton } from '../../../testing';
 import { addToDay, getToday } from '../../../utils/days';
 import { serveProfiles } from '../../likes/testing';
 import { UNRESTRICTED_FILTERS } from '../filters';
@@ -18,7 +18,7 @@ async function getLastSearch() {
 async function openFilters(storedFilters) {
   useSearchStore.setState({ filters: { ...UNRESTRICTED_FILTERS, ...storedFilters } });
   const result = await renderCandidates();
-  await result.user.press(screen.getByRole('button', { name: /^Filters/ }));
+  await pressButton(result.user, /^Filters/);
   await screen.findByRole('button', { name: 'Apply' });
   return result;
 }
@@ -41,7 +41,7 @@ test.each([
   const { user } = await openFilters();
 
   await user.press(screen.getByRole(role, { name }));
-  await user.press(screen.getByRole('button', { name: 'Apply' }));
+  await pressButton(user, 'Apply');
 
   expect(await getLastSearch()).toMatchObject(expected);
 });
@@ -57,7 +57,7 @@ test.each([
   const { user } = await openFilters();
 
   adjustThumb(thumb, action);
-  await user.press(screen.getByRole('button', { name: 'Apply' }));
+  await pressButton(user, 'Apply');
 
   expect(await getLastSearch()).toMatchObject(expected);
 });
@@ -75,8 +75,8 @@ test('the minimum of a range cannot exceed its maximum', async () => {
 test('Clear resets the filters', async () => {
   const { user } = await openFilters({ gender: 'man', prefectures: ['13'] });
 
-  await user.press(screen.getByRole('button', { name: 'Clear' }));
-  await user.press(screen.getByRole('button', { name: 'Apply' }));
+  await pressButton(user, 'Clear');
+  await pressButton(user, 'Apply');
 
   expect(await getLastSearch()).toMatchObject({ gender: null, prefectures: [] });
 });
@@ -85,7 +85,7 @@ test('dismissing the sheet applies nothing', async () => {
   const { user } = await openFilters();
   await user.press(screen.getByRole('radio', { name: 'Men' }));
 
-  await user.press(screen.getByRole('button', { name: 'Dismiss sheet' }));
+  await pressButton(user, 'Dismiss sheet');
 
   expect(await getLastSearch()).toMatchObject({ gender: null });
 });
@@ -95,7 +95,7 @@ test('Apply refreshes the deck when no filter changed', async () => {
   const { user } = await openFilters();
   serveProfiles([candidate]);
 
-  await user.press(screen.getByRole('button', { name: 'Apply' }));
+  await pressButton(user, 'Apply');
 
   expect(await findTopCard(candidate)).toBeOnTheScreen();
 });
@@ -107,7 +107,7 @@ test('Apply refreshes the deck when a change was reverted', async () => {
   await user.press(screen.getByRole('radio', { name: 'Everyone' }));
   serveProfiles([candidate]);
 
-  await user.press(screen.getByRole('button', { name: 'Apply' }));
+  await pressButton(user, 'Apply');
 
   expect(await findTopCard(candidate)).toBeOnTheScreen();
 });

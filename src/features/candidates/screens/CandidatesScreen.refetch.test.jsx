@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fakeApi, fakeSocket, quitApp } from '../../../testing';
+import { fakeApi, fakeSocket, pressButton, quitApp } from '../../../testing';
 import { serveProfiles } from '../../likes/testing';
 import { buildCandidates, findTopCard, renderCandidates, waitForIdleQueries } from '../testing';
 
@@ -104,7 +104,7 @@ test('does not repeat a liked card that an earlier refetch still contains', asyn
   const { user } = await renderCandidates();
   const answerRefetch = fakeApi.hold('GET /candidates');
   await startBackgroundRefetch();
-  await user.press(await screen.findByRole('button', { name: 'Like' }));
+  await pressButton(user, 'Like');
   await findTopCard(second);
 
   await answerRefetch({ items: [first, renamedSecond] });

@@ -6,6 +6,7 @@ import {
   fakeApi,
   fakeNetwork,
   getCurrentRoute,
+  pressButton,
   quitApp,
   renderScreen,
 } from '../../../testing';
@@ -96,7 +97,7 @@ test('leads a member without marked days to Calendar', async () => {
   fakeApi.on('GET /me/availability', { items: [] });
   const { user } = await renderCandidates();
 
-  await user.press(await screen.findByRole('button', { name: 'Add the days you can play' }));
+  await pressButton(user, 'Add the days you can play');
 
   expect(getCurrentRoute().name).toBe(ROUTES.CALENDAR);
 });
@@ -116,7 +117,7 @@ test('loads the deck with Retry after an error', async () => {
   const { user } = await renderCandidates();
   serveProfiles([profile]);
 
-  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton(user, 'Retry');
 
   expect(await findTopCard(profile)).toBeOnTheScreen();
 });
@@ -125,7 +126,7 @@ test('resumes at the next undecided card after an offline cold start', async () 
   const [first, second] = buildCandidates(2);
   serveProfiles([first, second]);
   const { user, platform, currentUser } = await renderCandidates();
-  await user.press(await screen.findByRole('button', { name: 'Like' }));
+  await pressButton(user, 'Like');
   await findTopCard(second);
   await waitForIdleQueries();
   await quitApp(platform);

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '../../../routes/names';
 import { appStorage } from '../../../store/storage';
-import { navigateTo } from '../../../testing';
+import { navigateTo, pressButton } from '../../../testing';
 import { renderConversation, serveConversation, submitMessage } from '../testing';
 
 async function renderWithDraft(draft) {
@@ -63,7 +63,7 @@ test('restores the text when the outbox cannot store it', async () => {
   const { user } = await renderWithDraft('Tee time Saturday?');
   jest.spyOn(appStorage, 'getItem').mockRejectedValueOnce(new Error('Storage is unavailable'));
 
-  await user.press(screen.getByRole('button', { name: 'Send' }));
+  await pressButton(user, 'Send');
 
   expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Tee time Saturday?');

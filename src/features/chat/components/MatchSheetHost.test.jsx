@@ -8,6 +8,7 @@ import {
   fakeNetwork,
   fakeSocket,
   getCurrentRoute,
+  pressButton,
   quitApp,
   renderScreen,
 } from '../../../testing';
@@ -76,7 +77,7 @@ test('Open chat opens the conversation', async () => {
   unacknowledgedMatches = [match];
   const { user } = await renderHost();
 
-  await user.press(await screen.findByRole('button', { name: 'Open chat' }));
+  await pressButton(user, 'Open chat');
 
   expect(getCurrentRoute()).toEqual({ name: ROUTES.CONVERSATION, params: { matchId: match.id } });
 });
@@ -86,7 +87,7 @@ test('shows several matches one after another', async () => {
   const { user } = await renderHost();
   await screen.findByText('You and Kenta like each other.');
 
-  await user.press(screen.getByRole('button', { name: 'Keep browsing' }));
+  await pressButton(user, 'Keep browsing');
 
   expect(await screen.findByText('You and Daichi like each other.')).toBeOnTheScreen();
 });
@@ -96,7 +97,7 @@ test('acknowledges a sheet dismissed offline at the next launch, without showing
   const { user, platform, currentUser } = await renderHost();
   await screen.findByText("It's a match");
   await fakeNetwork.setOnline(false);
-  await user.press(screen.getByRole('button', { name: 'Keep browsing' }));
+  await pressButton(user, 'Keep browsing');
   await quitApp(platform);
   await fakeNetwork.setOnline(true);
 

@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '../../../routes/names';
-import { fakeApi, fakeSocket, navigateTo } from '../../../testing';
+import { fakeApi, fakeSocket, navigateTo, pressButton } from '../../../testing';
 import {
   currentUser,
   renderConversation,
@@ -91,7 +91,7 @@ test('Retry loads the history after a failure', async () => {
   const { user } = await renderConversation(server);
   fakeApi.on('GET /matches/:matchId/messages', server.listMessages);
 
-  await user.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton(user, 'Retry');
 
   expect(await screen.findByText('Tee time Saturday?')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fakeApi, fakeNetwork, fakeSocket } from '../../../testing';
+import { fakeApi, fakeNetwork, fakeSocket, pressButton } from '../../../testing';
 import { renderConversation, serveConversation, submitMessage } from '../testing';
 
 const PREMIUM_REFUSAL = { error: 'not_allowed', reason: 'premium_required' };
@@ -51,7 +51,7 @@ test('Retry offline explains that the message will be sent', async () => {
   await fakeNetwork.setOnline(false);
   await submitMessage(user, 'A');
 
-  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton(user, 'Retry');
 
   expect(await screen.findByText('We’ll send it as soon as you’re back online.')).toBeOnTheScreen();
 });
@@ -62,7 +62,7 @@ test('a discarded message is never sent', async () => {
   await fakeNetwork.setOnline(false);
   await submitMessage(user, 'A');
 
-  await user.press(await screen.findByRole('button', { name: 'Discard' }));
+  await pressButton(user, 'Discard');
   await fakeNetwork.setOnline(true);
   await submitMessage(user, 'B');
 
@@ -88,7 +88,7 @@ test('Retry sends a refused message', async () => {
   fakeSocket.on('message:send', jest.fn(server.acceptSend).mockReturnValueOnce(PREMIUM_REFUSAL));
   await submitMessage(user, 'A');
 
-  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton(user, 'Retry');
 
   expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
 });

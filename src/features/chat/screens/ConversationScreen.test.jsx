@@ -30,7 +30,7 @@ describe('header', () => {
     const server = serveConversation();
     const { user } = await renderConversation(server);
 
-    await user.press(screen.getByRole('button', { name: 'Kenta’s profile' }));
+    await pressButton(user, 'Kenta’s profile');
 
     expect(getCurrentRoute()).toEqual({
       name: ROUTES.PROFILE_DETAIL,
@@ -43,8 +43,8 @@ describe('header', () => {
     fakeApi.on('POST /reports', {});
     const { user } = await renderConversation(serveConversation(match));
 
-    await user.press(screen.getByRole('button', { name: 'Report Kenta' }));
-    await user.press(await screen.findByRole('button', { name: 'Harassment' }));
+    await pressButton(user, 'Report Kenta');
+    await pressButton(user, 'Harassment');
 
     await screen.findByText('Report sent');
     expect(fakeApi.getRequests('POST /reports')).toMatchObject([
@@ -73,7 +73,7 @@ describe('read-only states', () => {
     const match = buildMatch({ sendRestrictions: ['unverified', 'premium_required'] });
     const { user } = await renderConversation(serveConversation(match));
 
-    await user.press(screen.getByRole('button', { name: label }));
+    await pressButton(user, label);
 
     expect(getCurrentRoute()).toEqual({ name: routeName });
   });

@@ -9,6 +9,7 @@ import {
   fakeNetwork,
   fakeSocket,
   getCurrentRoute,
+  pressButton,
   quitApp,
   renderScreen,
 } from '../../../testing';
@@ -87,7 +88,7 @@ test('a new match opens its conversation', async () => {
   serveMatches({ new: [match] });
   const { user } = await renderMatchList();
 
-  await user.press(await screen.findByRole('button', { name: 'Kenta, new match' }));
+  await pressButton(user, 'Kenta, new match');
 
   expect(getCurrentRoute()).toEqual({ name: ROUTES.CONVERSATION, params: { matchId: match.id } });
 });
@@ -124,7 +125,7 @@ test('the empty state leads to Discover', async () => {
   serveMatches({});
   const { user } = await renderMatchList();
 
-  await user.press(await screen.findByRole('button', { name: 'Find golfers' }));
+  await pressButton(user, 'Find golfers');
 
   expect(getCurrentRoute()).toEqual({ name: ROUTES.CANDIDATES });
 });

@@ -28,10 +28,6 @@ async function restartApp({ platform, currentUser }) {
   return renderScreen(ComposePostScreen, { platform, currentUser });
 }
 
-function getPostedBodies() {
-  return fakeApi.getRequests('POST /posts').map(({ body }) => body);
-}
-
 test('disables Post without an image', async () => {
   await renderScreen(ComposePostScreen);
 
@@ -55,7 +51,7 @@ test('refuses a caption of 301 code points', async () => {
   await pressButton(user, 'Post');
 
   expect(await screen.findByText('Use 300 characters or fewer.')).toBeOnTheScreen();
-  expect(getPostedBodies()).toEqual([]);
+  expect(fakeApi.getBodies('POST /posts')).toEqual([]);
 });
 
 test('keeps a caption that the server refuses, with the cause', async () => {
@@ -81,7 +77,7 @@ test('repeats the same image keys when retrying after a failure', async () => {
 
   await screen.findByText('Posted');
   const expectedBody = { imageKeys, caption: 'Front nine in 46.' };
-  expect(getPostedBodies()).toEqual([expectedBody, expectedBody]);
+  expect(fakeApi.getBodies('POST /posts')).toEqual([expectedBody, expectedBody]);
 });
 
 test('restores the draft after the system ends the app', async () => {
@@ -92,7 +88,9 @@ test('restores the draft after the system ends the app', async () => {
   await pressButton(user, 'Post');
 
   await screen.findByText('Posted');
-  expect(getPostedBodies()).toEqual([{ imageKeys: app.imageKeys, caption: 'Front nine in 46.' }]);
+  expect(fakeApi.getBodies('POST /posts')).toEqual([
+    { imageKeys: app.imageKeys, caption: 'Front nine in 46.' },
+  ]);
 });
 
 describe('expired uploads', () => {

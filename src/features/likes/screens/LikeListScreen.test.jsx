@@ -7,6 +7,7 @@ import {
   fakeApi,
   fakeSocket,
   getCurrentRoute,
+  pressButton,
   renderScreen,
 } from '../../../testing';
 import { MatchSheetHost } from '../../chat/components/MatchSheetHost';
@@ -50,7 +51,7 @@ test('opens the profile of a pressed member', async () => {
   serveProfiles([sender]);
   const { user } = await renderScreen(LikeListScreen);
 
-  await user.press(await screen.findByRole('button', { name: /^Jun, 29/ }));
+  await pressButton(user, /^Jun, 29/);
 
   expect(getCurrentRoute()).toEqual({
     name: ROUTES.PROFILE_DETAIL,
@@ -69,7 +70,7 @@ test('shows the match sheet after a like-back, without a socket event', async ()
   const { user } = await renderScreen(LikeListWithMatchSheet);
   await fakeSocket.waitForConnection();
 
-  await user.press(await screen.findByRole('button', { name: 'Like Jun back' }));
+  await pressButton(user, 'Like Jun back');
 
   expect(await screen.findByText("It's a match")).toBeOnTheScreen();
 });
@@ -79,7 +80,7 @@ test('keeps a received like when the like-back fails', async () => {
   fakeApi.failOn('PUT /likes/:userId', 429, 'like_limit_reached');
   const { user } = await renderScreen(LikeListScreen);
 
-  await user.press(await screen.findByRole('button', { name: 'Like Jun back' }));
+  await pressButton(user, 'Like Jun back');
 
   expect(await screen.findByText(/100 likes a day/)).toBeOnTheScreen();
   expect(await screen.findByText('Jun, 29')).toBeOnTheScreen();
@@ -88,10 +89,10 @@ test('keeps a received like when the like-back fails', async () => {
 test('restores a skipped like with Undo', async () => {
   serveProfiles([sender]);
   const { user } = await renderScreen(LikeListScreen);
-  await user.press(await screen.findByRole('button', { name: 'Skip Jun' }));
+  await pressButton(user, 'Skip Jun');
   await screen.findByText('No new likes');
 
-  await user.press(await screen.findByRole('button', { name: 'Undo' }));
+  await pressButton(user, 'Undo');
 
   expect(await screen.findByText('Jun, 29')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import {
   fakeApi,
   fakeSocket,
   getCurrentRoute,
+  pressButton,
   renderScreen,
 } from '../../../testing';
 import { buildPost, servePosts } from '../../feed/testing';
@@ -48,7 +49,7 @@ test('opens a pressed post', async () => {
   const post = buildPost();
   const { user } = await renderProfile(profile, { posts: [post] });
 
-  await user.press(await screen.findByRole('button', { name: /^Open post/ }));
+  await pressButton(user, /^Open post/);
 
   expect(getCurrentRoute()).toEqual({
     name: ROUTES.MEMBER_POSTS,
@@ -59,7 +60,7 @@ test('opens a pressed post', async () => {
 test('replaces the buttons with "Like sent" after a like', async () => {
   const { user } = await renderProfile(buildPublicProfile());
 
-  await user.press(screen.getByRole('button', { name: 'Like' }));
+  await pressButton(user, 'Like');
 
   expect(await screen.findByText('Like sent')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Skip' })).not.toBeOnTheScreen();
@@ -69,7 +70,7 @@ test('offers Like again after a failure', async () => {
   const { user } = await renderProfile(buildPublicProfile());
   fakeApi.failOn('PUT /likes/:userId', 429, 'like_limit_reached');
 
-  await user.press(screen.getByRole('button', { name: 'Like' }));
+  await pressButton(user, 'Like');
 
   expect(await screen.findByText(/100 likes a day/)).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Like' })).toBeOnTheScreen();
@@ -78,7 +79,7 @@ test('offers Like again after a failure', async () => {
 test('offers the chat after a like-back', async () => {
   const { user } = await renderProfile(buildPublicProfile({ relationship: 'likes_you' }));
 
-  await user.press(screen.getByRole('button', { name: 'Like Kenta back' }));
+  await pressButton(user, 'Like Kenta back');
 
   expect(await screen.findByRole('button', { name: 'Open chat' })).toBeOnTheScreen();
 });
@@ -87,7 +88,7 @@ test('opens the conversation of a matched member', async () => {
   const matchId = buildId();
   const { user } = await renderProfile(buildPublicProfile({ relationship: 'matched', matchId }));
 
-  await user.press(screen.getByRole('button', { name: 'Open chat' }));
+  await pressButton(user, 'Open chat');
 
   expect(getCurrentRoute()).toEqual({ name: ROUTES.CONVERSATION, params: { matchId } });
 });
@@ -95,7 +96,7 @@ test('opens the conversation of a matched member', async () => {
 test('sends a skip and returns to the previous screen', async () => {
   const { user } = await renderProfile(buildPublicProfile());
 
-  await user.press(screen.getByRole('button', { name: 'Skip' }));
+  await pressButton(user, 'Skip');
 
   await waitFor(() => expect(fakeApi.getRequests('PUT /skips/:userId')).toHaveLength(1));
   expect(getCurrentRoute().name).toBe(ROUTES.TABS);
@@ -104,9 +105,9 @@ test('sends a skip and returns to the previous screen', async () => {
 test('returns to the previous screen after a block', async () => {
   fakeApi.on('PUT /blocks/:userId', null);
   const { user } = await renderProfile(buildPublicProfile());
-  await user.press(screen.getByRole('button', { name: 'Block Kenta' }));
+  await pressButton(user, 'Block Kenta');
 
-  await user.press(await screen.findByRole('button', { name: 'Block' }));
+  await pressButton(user, 'Block');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe(ROUTES.TABS));
 });

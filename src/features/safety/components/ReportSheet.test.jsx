@@ -6,10 +6,6 @@ import { ReportSheet } from './ReportSheet';
 
 const NOTE_LABEL = 'Note (optional)';
 
-function getReportBodies() {
-  return fakeApi.getRequests('POST /reports').map(({ body }) => body);
-}
-
 async function sendReport(user, reasonLabel = 'Other') {
   await pressButton(user, reasonLabel);
   await screen.findByText('Report sent');
@@ -26,7 +22,9 @@ test.each([
 
   await sendReport(user, reasonLabel);
 
-  expect(getReportBodies()).toEqual([{ targetUserId: target.userId, reason, note: null }]);
+  expect(fakeApi.getBodies('POST /reports')).toEqual([
+    { targetUserId: target.userId, reason, note: null },
+  ]);
 });
 
 test.each([{ postId: 'post-1' }, { matchId: 'match-1' }])(
@@ -36,7 +34,7 @@ test.each([{ postId: 'post-1' }, { matchId: 'match-1' }])(
 
     await sendReport(user);
 
-    expect(getReportBodies()).toMatchObject([source]);
+    expect(fakeApi.getBodies('POST /reports')).toMatchObject([source]);
   },
 );
 
@@ -56,7 +54,7 @@ test('sends a note of 300 code points without its surrounding whitespace', async
 
   await sendReport(user);
 
-  expect(getReportBodies()).toMatchObject([{ note: '𠮷'.repeat(300) }]);
+  expect(fakeApi.getBodies('POST /reports')).toMatchObject([{ note: '𠮷'.repeat(300) }]);
 });
 
 test('refuses a note of 301 code points', async () => {
@@ -66,7 +64,7 @@ test('refuses a note of 301 code points', async () => {
   await pressButton(user, 'Other');
 
   expect(await screen.findByText('Use 300 characters or fewer.')).toBeOnTheScreen();
-  expect(getReportBodies()).toEqual([]);
+  expect(fakeApi.getBodies('POST /reports')).toEqual([]);
 });
 
 test('ignores a second reason during the request', async () => {
@@ -78,7 +76,7 @@ test('ignores a second reason during the request', async () => {
   await sendResponse({});
 
   await screen.findByText('Report sent');
-  expect(getReportBodies()).toMatchObject([{ reason: 'fake' }]);
+  expect(fakeApi.getBodies('POST /reports')).toMatchObject([{ reason: 'fake' }]);
 });
 
 test('keeps the note when the report fails offline', async () => {
