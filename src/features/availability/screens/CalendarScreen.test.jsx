@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from '../../../api/queryClient';
 import { ROUTES } from '../../../routes/names';
 import {
   buildPage,
@@ -8,6 +9,7 @@ import {
   fakeNetwork,
   fakeSocket,
   getCurrentRoute,
+  navigateTo,
   pressButton,
   renderScreen,
 } from '../../../testing';
@@ -81,6 +83,21 @@ test('keeps the days editable when the rounds fail to load', async () => {
 
   expect(await screen.findByText('We couldn’t load your rounds.')).toBeOnTheScreen();
   expect(getDayCell('January 16')).toBeEnabled();
+});
+
+test('shows offline a round that was accepted while Calendar was closed', async () => {
+  const round = buildUpcomingRound();
+  serveAvailability();
+  const { user } = await renderCalendar({ routeName: ROUTES.CALENDAR });
+  await pressButton(user, 'Back');
+  fakeApi.on('GET /rounds', buildPage([round]));
+  await fakeSocket.emit('round:updated', round);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await fakeNetwork.setOnline(false);
+
+  await navigateTo(ROUTES.CALENDAR);
+
+  expect(await screen.findByText('Jan 16, 8:24 with Kenta')).toBeOnTheScreen();
 });
 
 describe('round details', () => {
