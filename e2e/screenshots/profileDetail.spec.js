@@ -26,7 +26,7 @@ test('relationships', { tag: '@main' }, async ({ accounts, openApp, t }) => {
   await getButton(page, t('profileDetail:blockMember', { nickname })).scrollIntoViewIfNeeded();
   await captureScreen(page, 'end');
 
-  await pressButton(page, t('likes:likeBack'));
+  await pressButton(page, t('likes:likeBack', { nickname }));
   await pressButton(page, t('chat:matchSheet.keepBrowsing'));
   await getButton(page, t('likes:openChat')).click({ trial: true });
   await captureScreen(page, 'matched');
