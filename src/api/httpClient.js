@@ -139,8 +139,6 @@ export const httpClient = {
       method: 'post',
       url,
       data: formData,
-      // Without this header, axios labels the body as URL-encoded, and Android refuses to send it.
-      headers: { 'Content-Type': 'multipart/form-data' },
       timeout: UPLOAD_TIMEOUT_MS,
     }),
 };

@@ -25,3 +25,8 @@ export function getDisplayState({ state, hasPremium }) {
 export function getCurrentPlan(subscription) {
   return getDisplayState(subscription) === 'expired' ? null : subscription.plan;
 }
+
+/** Every feature is free for women. */
+export function canSubscribe(profile) {
+  return profile.gender === 'man';
+}

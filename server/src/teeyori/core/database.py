@@ -2,11 +2,12 @@
 
 import logging
 import threading
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
+from typing import TypeVarTuple
 from uuid import UUID
 
-from sqlalchemy import exc, select
+from sqlalchemy import Row, Select, exc, select
 from sqlalchemy.orm import Session
 
 from teeyori.core.engine import create_database_engine
@@ -17,14 +18,24 @@ from teeyori.models.users import User
 
 logger = logging.getLogger(__name__)
 
+Columns = TypeVarTuple("Columns")
+
 
 class Database:
     def __init__(self, settings: Settings, publisher: EventPublisher) -> None:
         self.engine = create_database_engine(settings)
         self.publisher = publisher
         self._write_engine = self.engine.execution_options(is_writer=True)
+        self._statement_engine = self.engine.execution_options(is_single_statement=True)
         self._write_lock = threading.Lock()
         self._timeout_seconds = settings.database_timeout_seconds
+
+    def read_row(
+        self, statement: Select[*Columns], parameters: Mapping[str, object]
+    ) -> Row[*Columns] | None:
+        """Run one query for at most one row, without the cost of a session and a transaction."""
+        with translate_database_errors(), self._statement_engine.connect() as connection:
+            return connection.execute(statement, parameters).one_or_none()
 
     @contextmanager
     def begin_read(self) -> Iterator[Session]:
@@ -75,13 +86,17 @@ def translate_database_errors() -> Iterator[None]:
         ) from error
 
 
+def has_row_locks(session: Session) -> bool:
+    """Return false for SQLite, which needs none because its writers run one at a time."""
+    return session.get_bind().dialect.name != "sqlite"
+
+
 def lock_users(session: Session, *user_ids: UUID) -> None:
     """Lock the rows of `user_ids` until the transaction ends. Call it before a read-check-write.
 
-    Locking in id order prevents deadlocks. SQLite has no row locks and needs none, because its
-    write transactions run one at a time.
+    Locking in id order prevents deadlocks.
     """
-    if session.get_bind().dialect.name == "sqlite":
+    if not has_row_locks(session):
         return
     # FOR NO KEY UPDATE does not block other transactions' inserts that refer to these users.
     session.execute(

@@ -59,5 +59,6 @@ def configure_sqlite_connection(connection: sqlite3.Connection, _record: object)
 
 def begin_sqlite_transaction(connection: Connection) -> None:
     """Take the write lock before a writer's first read, so that what it read stays true."""
-    is_writer = connection.get_execution_options().get("is_writer", False)
-    connection.exec_driver_sql("BEGIN IMMEDIATE" if is_writer else "BEGIN")
+    options = connection.get_execution_options()
+    if not options.get("is_single_statement"):
+        connection.exec_driver_sql("BEGIN IMMEDIATE" if options.get("is_writer") else "BEGIN")

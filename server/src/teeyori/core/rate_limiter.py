@@ -7,10 +7,11 @@ from uuid import UUID
 
 from limits import RateLimitItem
 from limits.errors import StorageError
-from limits.storage import MemoryStorage, RedisStorage
+from limits.storage import RedisStorage
 from limits.strategies import FixedWindowRateLimiter
 
 from teeyori.core.circuit_breaker import CircuitBreaker
+from teeyori.core.counter_storage import CounterStorage
 from teeyori.core.errors import RateLimitError
 from teeyori.core.settings import REDIS_TIMEOUT_SECONDS
 
@@ -23,7 +24,7 @@ class RateLimiter:
     """Counts requests in Redis, or in this process's memory if Redis is absent or unreachable."""
 
     def __init__(self, redis_url: str | None) -> None:
-        self._local_limiter = FixedWindowRateLimiter(MemoryStorage())
+        self._local_limiter = FixedWindowRateLimiter(CounterStorage())
         self._shared_limiter = create_shared_limiter(redis_url) if redis_url else None
         self._circuit_breaker = CircuitBreaker()
 

@@ -14,6 +14,7 @@ import {
 import { ROUTES } from '../../../routes/names';
 import { useAvailability } from '../../availability/queries';
 import { SubscriptionRow } from '../../billing/components/SubscriptionRow';
+import { canSubscribe } from '../../billing/subscription';
 import { MemberPostGrid } from '../../feed/components/MemberPostGrid';
 import { OwnProfileSummary } from '../components/OwnProfileSummary';
 import { VerificationPrompt } from '../components/VerificationPrompt';
@@ -71,7 +72,7 @@ export function OwnProfileScreen({ navigation }) {
           value={t(`own.verificationStates.${profile.verification}`)}
           onPress={openVerification}
         />
-        {profile.gender === 'man' && (
+        {canSubscribe(profile) && (
           <SubscriptionRow onPress={() => navigation.navigate(ROUTES.PLANS)} />
         )}
       </ListSection>

@@ -9,6 +9,7 @@ import { ROUTES } from '../../../routes/names';
 import { spacing } from '../../../theme';
 import { useSignOut } from '../../auth/queries';
 import { SubscriptionRow } from '../../billing/components/SubscriptionRow';
+import { canSubscribe } from '../../billing/subscription';
 import { useUnsentMessageCount } from '../../chat/queries';
 import { AccountDeletionSheet } from '../components/AccountDeletionSheet';
 import { AccountSummary } from '../components/AccountSummary';
@@ -26,7 +27,6 @@ export function AccountSettingsScreen({ navigation }) {
   const unsentMessageCount = useUnsentMessageCount();
   const { mutate: signOut } = useSignOut();
   const [openSheet, setOpenSheet] = useState(null);
-  const canSubscribe = profile.gender === 'man';
   const closeSheet = () => setOpenSheet(null);
   const openPlans = () => navigation.navigate(ROUTES.PLANS);
 
@@ -49,7 +49,7 @@ export function AccountSettingsScreen({ navigation }) {
           value={t(`profile:own.verificationStates.${profile.verification}`)}
           onPress={() => navigation.navigate(ROUTES.VERIFICATION)}
         />
-        {canSubscribe && <SubscriptionRow onPress={openPlans} />}
+        {canSubscribe(profile) && <SubscriptionRow onPress={openPlans} />}
       </ListCard>
       <ListCard title={t('groups.safety')}>
         <ListRow
@@ -127,7 +127,7 @@ export function AccountSettingsScreen({ navigation }) {
       <AccountDeletionSheet
         isOpen={openSheet === 'deletion'}
         onClose={closeSheet}
-        canSubscribe={canSubscribe}
+        canSubscribe(profile)={canSubscribe(profile)}
         onOpenPlans={openPlans}
       />
     </Screen>

@@ -18,7 +18,7 @@ from teeyori.models.users import AuthSession, User, UserRole
 
 ACTIVITY_WRITE_INTERVAL = timedelta(minutes=5)
 
-# Every request runs this, so it is built once and runs on the connection, without the ORM.
+# Every request runs this, so it is built once.
 ACCOUNT_QUERY = (
     select(
         User.id,
@@ -48,8 +48,7 @@ def authenticate_token(context: Context, access_token: str) -> AuthenticatedUser
     now = context.clock.now()
     claims = decode_token(context.settings, TokenType.ACCESS, access_token, now)
     parameters = {"auth_id": claims.auth_id, "auth_session_id": claims.auth_session_id}
-    with context.database.begin_read() as session:
-        account = session.connection().execute(ACCOUNT_QUERY, parameters).one_or_none()
+    account = context.database.read_row(ACCOUNT_QUERY, parameters)
     if account is None:
         raise InvalidTokenError
     # Suspension also revokes the auth session. The status comes first, to tell the app why.

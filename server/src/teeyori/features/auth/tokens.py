@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -39,30 +39,38 @@ def encode_token(
         "generation": claims.refresh_generation,
         "exp": now + TOKEN_LIFETIMES[token_type],
     }
-    return jwt.encode(payload, get_signing_key(settings, token_type))
+    return jwt.encode(payload, load_signing_key(derive_key_material(settings, token_type)))
 
 
 def decode_token(
     settings: Settings, token_type: TokenType, token: str, now: datetime
 ) -> TokenClaims:
     """Check the signature and the expiry of `token`. Revocation is the caller's to check."""
+    claims, expiry_timestamp = verify_signature(token, derive_key_material(settings, token_type))
+    if expiry_timestamp <= now.timestamp():
+        raise InvalidTokenError
+    return claims
+
+
+# A device sends the same token with every request and message until it expires.
+@lru_cache(maxsize=4096)
+def verify_signature(token: str, key_material: bytes) -> tuple[TokenClaims, int]:
+    """Return the claims and the expiry timestamp of `token`, or raise `InvalidTokenError`."""
     try:
         payload = jwt.decode(
             token,
-            get_signing_key(settings, token_type),
-            # PyJWT would compare `exp` with the system time instead of `now`.
+            load_signing_key(key_material),
+            # PyJWT would compare `exp` with the system time instead of the server's clock.
             options={"require": ["exp"], "verify_exp": False},
         )
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
-    if payload["exp"] <= now.timestamp():
-        raise InvalidTokenError
-    return TokenClaims(payload["sub"], UUID(payload["sid"]), payload["generation"])
+    return TokenClaims(payload["sub"], UUID(payload["sid"]), payload["generation"]), payload["exp"]
 
 
-def get_signing_key(settings: Settings, token_type: TokenType) -> jwt.Key:
+def derive_key_material(settings: Settings, token_type: TokenType) -> bytes:
     """Return a separate key for each `token_type`, so that neither verifies as the other."""
-    return load_signing_key(settings.derive_key(f"{token_type}-token"))
+    return settings.derive_key(f"{token_type}-token")
 
 
 @cache

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from teeyori.core.database import lock_users
@@ -14,17 +14,28 @@ from teeyori.features.availability.schemas import AvailableDay
 from teeyori.models.availability import Availability, Slot
 from teeyori.models.profiles import Profile
 
+# Built once, because every list of profiles runs them.
+DAY_RANGE_QUERY = (
+    select(Availability.day, Availability.slot)
+    .where(
+        Availability.user_id == bindparam("user_id"),
+        Availability.day.between(bindparam("first_day"), bindparam("last_day")),
+    )
+    .order_by(Availability.day)
+)
+MEMBER_DAYS_QUERY = (
+    select(Availability.user_id, Availability.day, Availability.slot)
+    .where(Availability.user_id.in_(bindparam("user_ids")), Availability.day.in_(bindparam("days")))
+    .order_by(Availability.day)
+)
+
 
 def load_slots_by_day(
     session: Session, user_id: UUID, first_day: date = date.min, last_day: date = date.max
 ) -> dict[date, Slot]:
     """Return the marked days of `user_id` from `first_day` through `last_day`, in date order."""
-    rows = session.execute(
-        select(Availability.day, Availability.slot)
-        .where(Availability.user_id == user_id, Availability.day.between(first_day, last_day))
-        .order_by(Availability.day)
-    )
-    return {row.day: row.slot for row in rows}
+    parameters = {"user_id": user_id, "first_day": first_day, "last_day": last_day}
+    return dict(session.execute(DAY_RANGE_QUERY, parameters).all())
 
 
 def load_overlapping_days(
@@ -32,11 +43,8 @@ def load_overlapping_days(
 ) -> dict[UUID, list[AvailableDay]]:
     """Return, for each of `user_ids`, the slots shared with `viewer_id` in the next 30 days."""
     viewer_slots = load_slots_by_day(session, viewer_id, today, get_last_overlap_day(today))
-    rows = session.execute(
-        select(Availability.user_id, Availability.day, Availability.slot)
-        .where(Availability.user_id.in_(user_ids), Availability.day.in_(viewer_slots))
-        .order_by(Availability.day)
-    )
+    parameters = {"user_ids": list(user_ids), "days": list(viewer_slots)}
+    rows = session.execute(MEMBER_DAYS_QUERY, parameters).all()
     overlapping_days: dict[UUID, list[AvailableDay]] = {user_id: [] for user_id in user_ids}
     for user_id, day, slot in rows:
         if shared_slot := intersect_slots(viewer_slots[day], slot):

@@ -21,9 +21,8 @@ from teeyori.features.candidates.rules import (
     SAME_PREFECTURE_POINTS,
     SKILL_INDEXES,
 )
-from teeyori.features.visibility.service import build_visibility_filter
+from teeyori.features.visibility.service import IS_PROFILE_VISIBLE, PARTNER_IDS, VIEWER_ID
 from teeyori.models.likes import Like, Skip
-from teeyori.models.matches import MatchMember
 from teeyori.models.profiles import Profile, VerificationState
 from teeyori.models.safety import Report, ReportState
 
@@ -45,9 +44,9 @@ AFFINITY = PREFECTURE_POINTS - SKILL_DISTANCE
 SCORE = (POINTS_PER_OVERLAPPING_DAY * OVERLAP_COUNT + AFFINITY).label("score")
 
 EXCLUDED_IDS = union_all(
-    select(Like.to_id).where(Like.from_id == bindparam("viewer_id")),
-    select(Skip.to_id).where(Skip.from_id == bindparam("viewer_id"), Skip.until > bindparam("now")),
-    select(MatchMember.partner_id).where(MatchMember.user_id == bindparam("viewer_id")),
+    select(Like.to_id).where(Like.from_id == VIEWER_ID),
+    select(Skip.to_id).where(Skip.from_id == VIEWER_ID, Skip.until > bindparam("now")),
+    PARTNER_IDS,
     select(Report.target_user_id)
     .where(Report.state == ReportState.OPEN)
     .group_by(Report.target_user_id)
@@ -84,9 +83,9 @@ RANKING_STATEMENT = (
             "has_verification_filter", Profile.verification == VerificationState.APPROVED
         ),
         bindparam("min_overlap_count") <= OVERLAP_COUNT,
-        Profile.user_id != bindparam("viewer_id"),
+        Profile.user_id != VIEWER_ID,
         Profile.user_id.not_in(EXCLUDED_IDS),
-        build_visibility_filter(bindparam("viewer_id")),
+        IS_PROFILE_VISIBLE,
     )
     .order_by(SCORE.desc(), Profile.last_active_at.desc(), Profile.user_id)
     .limit(bindparam("limit"))

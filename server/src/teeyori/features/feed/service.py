@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select, update
+from sqlalchemy import exists, select, update
 from sqlalchemy.orm import Session
 
 from teeyori.core.database import lock_users
@@ -11,23 +11,21 @@ from teeyori.features.feed.schemas import FeedPost, PostLikeState, PostRequest
 from teeyori.features.media.service import attach_uploads, release_uploads
 from teeyori.features.media.urls import Viewer, build_photo
 from teeyori.features.profiles.loaders import load_profile_summaries
-from teeyori.features.visibility.service import build_visibility_filter
+from teeyori.features.visibility.service import IS_PROFILE_VISIBLE, VIEWER_ID
 from teeyori.models.media import Upload, UploadType
 from teeyori.models.posts import Post, PostLike
 from teeyori.models.profiles import Profile
 
-
-def select_visible_posts(viewer_id: UUID) -> Select[Post]:
+VISIBLE_POSTS_QUERY = select(Post).where(
     # Unlike a join, EXISTS makes the planner read the posts in index order and stop at the limit.
-    is_author_visible = exists().where(
-        Profile.user_id == Post.author_id, build_visibility_filter(viewer_id)
-    )
-    return select(Post).where(is_author_visible, ~Post.removed | (Post.author_id == viewer_id))
+    exists().where(Profile.user_id == Post.author_id, IS_PROFILE_VISIBLE),
+    ~Post.removed | (Post.author_id == VIEWER_ID),
+)
 
 
 def lock_visible_post(session: Session, viewer_id: UUID, post_id: UUID) -> Post:
     post = session.scalar(
-        select_visible_posts(viewer_id).where(Post.id == post_id).with_for_update()
+        VISIBLE_POSTS_QUERY.where(Post.id == post_id).with_for_update(), {"viewer_id": viewer_id}
     )
     if post is None:
         raise NotFoundError("post_not_found", f"postId {post_id} is not a visible post")
@@ -37,7 +35,7 @@ def lock_visible_post(session: Session, viewer_id: UUID, post_id: UUID) -> Post:
 def load_feed_page(
     session: Session, viewer: Viewer, author_id: UUID | None, page_request: PageRequest
 ) -> Page[FeedPost]:
-    statement = select_visible_posts(viewer.id)
+    statement = VISIBLE_POSTS_QUERY.params(viewer_id=viewer.id)
     if author_id is not None:
         statement = statement.where(Post.author_id == author_id)
     posts, next_cursor = load_page(session, statement, [Post.created_at, Post.id], page_request)
@@ -70,7 +68,7 @@ def load_feed_posts(session: Session, viewer: Viewer, posts: Sequence[Post]) -> 
 
 
 def create_post(session: Session, viewer: Viewer, request: PostRequest) -> FeedPost:
-    """Create a post, or return the one that an earlier attempt created with the same images."""
+    """Create a post, or update the caption of the one that an earlier attempt created."""
     lock_users(session, viewer.id)
     if not session.get_one(Profile, viewer.id).is_verified:
         raise ForbiddenError("verification_required", f"user {viewer.id} is not verified")
@@ -78,7 +76,9 @@ def create_post(session: Session, viewer: Viewer, request: PostRequest) -> FeedP
     post = session.scalar(select(Post).join(Upload).where(Upload.key.in_(request.image_keys)))
     if post is None:
         post = insert_post(session, viewer, request)
-    elif set(post.image_keys) != set(request.image_keys):
+    elif set(post.image_keys) == set(request.image_keys):
+        post.caption = request.caption
+    else:
         raise ConflictError(
             "image_already_posted", "imageKeys includes an image of another post", field="imageKeys"
         )

@@ -10,9 +10,8 @@ from teeyori.features.likes.schemas import LikeDirection
 from teeyori.features.media.urls import Viewer
 from teeyori.features.profiles.loaders import load_public_profiles
 from teeyori.features.profiles.schemas import PublicProfile
-from teeyori.features.visibility.service import build_visibility_filter
+from teeyori.features.visibility.service import IS_PROFILE_VISIBLE, PARTNER_IDS
 from teeyori.models.likes import Like
-from teeyori.models.matches import MatchMember
 from teeyori.models.profiles import Profile
 
 LISTED_MEMBER_COLUMNS = {LikeDirection.RECEIVED: Like.from_id, LikeDirection.SENT: Like.to_id}
@@ -38,11 +37,11 @@ def count_received_likes(session: Session, viewer_id: UUID) -> int:
 
 def select_listed_member_ids(viewer_id: UUID, direction: LikeDirection) -> Select[UUID]:
     member_id = LISTED_MEMBER_COLUMNS[direction]
-    partner_ids = select(MatchMember.partner_id).where(MatchMember.user_id == viewer_id)
     statement = (
         select(member_id)
         .join(Profile, Profile.user_id == member_id)
-        .where(member_id.not_in(partner_ids), build_visibility_filter(viewer_id))
+        .where(member_id.not_in(PARTNER_IDS), IS_PROFILE_VISIBLE)
+        .params(viewer_id=viewer_id)
     )
     if direction == LikeDirection.SENT:
         return statement.where(Like.from_id == viewer_id)

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import Session, aliased
 
-from teeyori.core.database import lock_users
+from teeyori.core.database import has_row_locks, lock_users
 from teeyori.core.errors import NotFoundError
 from teeyori.features.matches.rules import Membership
 from teeyori.models.matches import Match, MatchMember
@@ -44,8 +44,8 @@ MEMBERSHIPS_QUERY = (
     .where(MatchMember.user_id == bindparam("user_id"))
 )
 MEMBERSHIP_QUERY = MEMBERSHIPS_QUERY.where(MatchMember.match_id == bindparam("match_id"))
-PARTNER_ID_QUERY = select(MatchMember.partner_id).filter_by(
-    match_id=bindparam("match_id"), user_id=bindparam("user_id")
+VISIBLE_MEMBERSHIPS_QUERY = MEMBERSHIPS_QUERY.where(
+    MatchMember.match_id.in_(bindparam("match_ids")), IS_MATCH_VISIBLE
 )
 
 
@@ -57,8 +57,8 @@ class MatchNotFoundError(NotFoundError):
 def load_visible_memberships(
     session: Session, user_id: UUID, match_ids: Collection[UUID]
 ) -> dict[UUID, Membership]:
-    statement = MEMBERSHIPS_QUERY.where(MatchMember.match_id.in_(match_ids), IS_MATCH_VISIBLE)
-    rows = session.execute(statement, {"user_id": user_id}).mappings()
+    parameters = {"user_id": user_id, "match_ids": list(match_ids)}
+    rows = session.execute(VISIBLE_MEMBERSHIPS_QUERY, parameters).mappings()
     return {row["match_id"]: Membership(**row) for row in rows}
 
 
@@ -75,12 +75,18 @@ def lock_membership(session: Session, user_id: UUID, match_id: UUID) -> Membersh
     It includes a match that a block has hidden, so that the blocker's queued messages are refused
     as `closed` like the partner's.
     """
-    parameters = {"user_id": user_id, "match_id": match_id}
+    membership = get_membership(session, user_id, match_id)
+    if not has_row_locks(session):
+        return membership
+    lock_users(session, user_id, membership.partner_id)
+    return get_membership(session, user_id, match_id)
+
+
+def get_membership(session: Session, user_id: UUID, match_id: UUID) -> Membership:
     # The connection runs a statement in half the time of the session, but does not autoflush.
     session.flush()
-    connection = session.connection()
-    partner_id = connection.scalar(PARTNER_ID_QUERY, parameters)
-    if partner_id is None:
+    parameters = {"user_id": user_id, "match_id": match_id}
+    row = session.connection().execute(MEMBERSHIP_QUERY, parameters).mappings().one_or_none()
+    if row is None:
         raise MatchNotFoundError(match_id)
-    lock_users(session, user_id, partner_id)
-    return Membership(**connection.execute(MEMBERSHIP_QUERY, parameters).mappings().one())
+    return Membership(**row)

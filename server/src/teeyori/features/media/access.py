@@ -2,19 +2,24 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from teeyori.core.context import Context
 from teeyori.features.auth.authentication import AuthenticatedUser
 from teeyori.features.media.files import ImageNotFoundError, read_upload_file
 from teeyori.features.media.schemas import ImageSize
-from teeyori.features.visibility.service import build_visibility_filter
+from teeyori.features.visibility.service import IS_PROFILE_VISIBLE
 from teeyori.models.audit import AuditAction, AuditEntry
 from teeyori.models.media import Upload
 from teeyori.models.posts import Post
 from teeyori.models.profiles import Profile
 from teeyori.models.users import User, UserRole, UserStatus
+
+PHOTO_VISIBILITY_QUERY = select(
+    exists().where(Profile.user_id == bindparam("owner_id"), IS_PROFILE_VISIBLE)
+    & ~exists().where(Post.id == bindparam("post_id"), Post.removed)
+)
 
 
 def read_photo(context: Context, viewer_id: UUID, key: str, size: ImageSize) -> bytes:
@@ -32,11 +37,8 @@ def can_read_photo(session: Session, viewer_id: UUID, upload: Upload) -> bool:
     if viewer.id == upload.owner_id or viewer.role is UserRole.MODERATOR:
         return True
     is_attached = upload.expires_at is None
-    is_owner_visible = exists().where(
-        Profile.user_id == upload.owner_id, build_visibility_filter(viewer_id)
-    )
-    is_post_removed = exists().where(Post.id == upload.post_id, Post.removed)
-    return is_attached and session.scalars(select(is_owner_visible & ~is_post_removed)).one()
+    parameters = {"viewer_id": viewer_id, "owner_id": upload.owner_id, "post_id": upload.post_id}
+    return is_attached and session.scalars(PHOTO_VISIBILITY_QUERY, parameters).one()
 
 
 def read_id_image(context: Context, reader: AuthenticatedUser, key: str, size: ImageSize) -> bytes:

@@ -16,17 +16,19 @@ from teeyori.features.notifications.schemas import (
 )
 from teeyori.models.notifications import Language, NotificationOptOut, NotificationType, PushToken
 from teeyori.models.profiles import Profile
-from teeyori.models.users import AuthSession
+from teeyori.models.users import AuthSession, User
 
-# Built once, because every chat message runs them.
-OPT_OUT_AND_NICKNAME_QUERY = select(
-    exists().where(
-        NotificationOptOut.user_id == bindparam("recipient_id"),
-        NotificationOptOut.type == bindparam("type"),
-    ),
-    select(Profile.nickname).where(Profile.user_id == bindparam("actor_id")).scalar_subquery(),
+IS_OPTED_OUT = exists().where(
+    NotificationOptOut.user_id == User.id, NotificationOptOut.type == bindparam("type")
 )
-PUSH_TOKENS_QUERY = select(PushToken).where(PushToken.user_id == bindparam("recipient_id"))
+ACTOR_NICKNAME = select(Profile.nickname).where(Profile.user_id == bindparam("actor_id"))
+# One row per push token, one with a null token if there is none, and no row after an opt-out.
+# It is a single prebuilt query because every chat message runs it.
+RECIPIENT_QUERY = (
+    select(ACTOR_NICKNAME.label("actor_nickname"), PushToken.token, PushToken.language)
+    .outerjoin_from(User, PushToken)
+    .where(User.id == bindparam("recipient_id"), ~IS_OPTED_OUT)
+)
 
 
 def queue_notification(
@@ -41,11 +43,9 @@ def queue_notification(
 
     `actor_id` is the other member concerned. Every event but a verification result has one.
     """
-    is_opted_out, actor_nickname = session.execute(
-        OPT_OUT_AND_NICKNAME_QUERY,
-        {"recipient_id": recipient_id, "type": event.type, "actor_id": actor_id},
-    ).one()
-    if is_opted_out:
+    parameters = {"recipient_id": recipient_id, "type": event.type, "actor_id": actor_id}
+    rows = session.connection().execute(RECIPIENT_QUERY, parameters).all()
+    if not rows:
         return
     notification = Notification(
         id=uuid4(),
@@ -53,12 +53,14 @@ def queue_notification(
         event=event,
         recipient_id=recipient_id,
         actor_id=actor_id,
-        actor_nickname=actor_nickname,
+        actor_nickname=rows[0].actor_nickname,
         match_id=match_id,
     )
     queue_socket_event(session, recipient_id, "notification:new", notification)
-    for push_token in session.scalars(PUSH_TOKENS_QUERY, {"recipient_id": recipient_id}):
-        queue_push(session, build_push_message(notification, push_token))
+    for _, token, language in rows:
+        if token is not None:
+            push_token = PushToken(token=token, language=language)
+            queue_push(session, build_push_message(notification, push_token))
 
 
 def queue_account_update(session: Session, user_id: UUID) -> None:

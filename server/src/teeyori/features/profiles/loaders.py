@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import case, exists, select
+from sqlalchemy import bindparam, case, exists, select
 from sqlalchemy.orm import Session
 
 from teeyori.core.age import calculate_age
@@ -16,33 +16,38 @@ from teeyori.features.profiles.schemas import (
     PublicProfile,
     Relationship,
 )
-from teeyori.features.visibility.service import build_visibility_filter
+from teeyori.features.visibility.service import IS_PROFILE_VISIBLE, VIEWER_ID
 from teeyori.models.likes import Like
 from teeyori.models.matches import MatchMember
 from teeyori.models.profiles import Profile
 from teeyori.models.users import UserStatus
+
+# Every list runs these, and building them takes longer than running them.
+MATCH_ID_QUERY = select(MatchMember.match_id).where(
+    MatchMember.user_id == VIEWER_ID, MatchMember.partner_id == Profile.user_id
+)
+IS_LIKED = exists().where(Like.from_id == VIEWER_ID, Like.to_id == Profile.user_id)
+LIKES_VIEWER = exists().where(Like.from_id == Profile.user_id, Like.to_id == VIEWER_ID)
+RELATIONSHIP = case(
+    (MATCH_ID_QUERY.exists(), Relationship.MATCHED.value),
+    (IS_LIKED, Relationship.LIKED.value),
+    (LIKES_VIEWER, Relationship.LIKES_YOU.value),
+    else_=Relationship.NONE.value,
+)
+PUBLIC_PROFILES_QUERY = select(Profile, RELATIONSHIP, MATCH_ID_QUERY.scalar_subquery()).where(
+    Profile.user_id.in_(bindparam("user_ids")), IS_PROFILE_VISIBLE
+)
+SUMMARIES_QUERY = select(Profile, IS_PROFILE_VISIBLE).where(
+    Profile.user_id.in_(bindparam("user_ids")), Profile.account_status != UserStatus.DELETED
+)
 
 
 def load_public_profiles(
     session: Session, viewer: Viewer, user_ids: Collection[UUID]
 ) -> dict[UUID, PublicProfile]:
     """Return the profiles that `viewer` may see, by user id and in the order of `user_ids`."""
-    match_id_query = select(MatchMember.match_id).where(
-        MatchMember.user_id == viewer.id, MatchMember.partner_id == Profile.user_id
-    )
-    is_liked = exists().where(Like.from_id == viewer.id, Like.to_id == Profile.user_id)
-    likes_viewer = exists().where(Like.from_id == Profile.user_id, Like.to_id == viewer.id)
-    relationship_column = case(
-        (match_id_query.exists(), Relationship.MATCHED.value),
-        (is_liked, Relationship.LIKED.value),
-        (likes_viewer, Relationship.LIKES_YOU.value),
-        else_=Relationship.NONE.value,
-    )
-    rows = session.execute(
-        select(Profile, relationship_column, match_id_query.scalar_subquery()).where(
-            Profile.user_id.in_(user_ids), build_visibility_filter(viewer.id)
-        )
-    ).all()
+    parameters = {"viewer_id": viewer.id, "user_ids": list(user_ids)}
+    rows = session.execute(PUBLIC_PROFILES_QUERY, parameters).all()
     today = get_japan_day(viewer.now)
     overlapping_days = load_overlapping_days(session, viewer.id, user_ids, today)
     profiles = {
@@ -63,11 +68,7 @@ def load_profile_summaries(
     session: Session, viewer: Viewer, user_ids: Collection[UUID]
 ) -> dict[UUID, ProfileSummary]:
     """Return the summaries by user id. A hidden member keeps one; a deleted member has none."""
-    rows = session.execute(
-        select(Profile, build_visibility_filter(viewer.id)).where(
-            Profile.user_id.in_(user_ids), Profile.account_status != UserStatus.DELETED
-        )
-    )
+    rows = session.execute(SUMMARIES_QUERY, {"viewer_id": viewer.id, "user_ids": list(user_ids)})
     return {
         profile.user_id: ProfileSummary(
             user_id=profile.user_id,
