@@ -127,7 +127,7 @@ export function AccountSettingsScreen({ navigation }) {
       <AccountDeletionSheet
         isOpen={openSheet === 'deletion'}
         onClose={closeSheet}
-        canSubscribe(profile)={canSubscribe(profile)}
+        canSubscribe={canSubscribe(profile)}
         onOpenPlans={openPlans}
       />
     </Screen>
