@@ -6,7 +6,6 @@ import {
   getImagePath,
   goOffline,
   holdRoute,
-  openSettings,
   openTab,
   pickPhotos,
   pressButton,
