@@ -1,15 +1,11 @@
 import { getToday } from '../src/utils/days';
-import { expect, matchMembers, pickDateTime, test } from './support';
+import { expect, getButton, matchMembers, pickDateTime, pressButton, test } from './support';
 import { findCalendarDay, markDays, openCalendar } from './support/calendar';
 import { createMatchedPair, openConversation } from './support/chat';
 import { createAcceptedRound, proposeRound, ROUND_DAY } from './support/rounds';
 
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 async function expectRoundOnCalendar(page, t, partnerName) {
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await openCalendar(page, t);
   await expect(await findCalendarDay(page, t, ROUND_DAY)).toHaveAccessibleName(/Round$/);
   await expect(getButton(page, /^Hiyori Hills Golf Club/)).toContainText(
@@ -29,12 +25,12 @@ test('two matched members get the same round on both calendars', async ({
   await openConversation(womanPage, t, 'Ren');
   await openConversation(manPage, t, 'Aoi');
 
-  await getButton(womanPage, 'Invite to a round').click();
+  await pressButton(womanPage, 'Invite to a round');
   await womanPage.getByRole('radiogroup', { name: 'You’re both free' }).getByRole('radio').click();
   await pickDateTime(getButton(womanPage, /^Tee time/), '08:24');
   await womanPage.getByRole('textbox', { name: 'Course' }).fill('Hiyori Hills Golf Club');
-  await getButton(womanPage, 'Send invitation').click();
-  await getButton(manPage, 'Accept').click();
+  await pressButton(womanPage, 'Send invitation');
+  await pressButton(manPage, 'Accept');
 
   await expect(womanPage.getByText('Round confirmed', { exact: true })).toBeVisible();
   await expectRoundOnCalendar(womanPage, t, 'Ren');
@@ -47,8 +43,8 @@ test('a man without premium declines an invitation', async ({ createMember, open
   const page = await openApp(man);
   await openConversation(page, t, 'Aoi');
 
-  await getButton(page, 'Decline').click();
-  await getButton(page, 'Decline invitation').click();
+  await pressButton(page, 'Decline');
+  await pressButton(page, 'Decline invitation');
 
   await expect(page.getByText('Invitation declined')).toBeVisible();
   expect(await woman.api.get(`/rounds/${round.id}`)).toMatchObject({ state: 'declined' });
@@ -71,12 +67,9 @@ test('a man whose plan has lapsed cancels, which restores the day for both', asy
   const manDayCell = await findCalendarDay(manPage, t, ROUND_DAY);
   await expect(womanDayCell).toHaveAccessibleName(/Round$/);
 
-  await getButton(manPage, /^Hiyori Hills Golf Club/).click();
-  await getButton(manPage, 'Cancel round').click();
-  await getButton(
-    manPage.getByRole('dialog', { name: 'Cancel this round?' }),
-    'Cancel round',
-  ).click();
+  await pressButton(manPage, /^Hiyori Hills Golf Club/);
+  await pressButton(manPage, 'Cancel round');
+  await pressButton(manPage.getByRole('dialog', { name: 'Cancel this round?' }), 'Cancel round');
 
   await expect(manDayCell).toHaveAccessibleName(/Morning$/);
   await expect(womanDayCell).toHaveAccessibleName(/Morning$/);
@@ -102,12 +95,12 @@ test('a past tee time is refused under its field', async ({ createMember, openAp
   const { woman } = await createMatchedPair(createMember);
   const page = await openApp(woman);
   await openConversation(page, t, 'Ren');
-  await getButton(page, 'Invite to a round').click();
+  await pressButton(page, 'Invite to a round');
 
   await pickDateTime(getButton(page, /^Day/), getToday());
   await pickDateTime(getButton(page, /^Tee time/), '00:00');
   await page.getByRole('textbox', { name: 'Course' }).fill('Hiyori Hills Golf Club');
-  await getButton(page, 'Send invitation').click();
+  await pressButton(page, 'Send invitation');
 
   await expect(page.getByText('That tee time has already passed.')).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Course' })).toHaveValue('Hiyori Hills Golf Club');
@@ -121,8 +114,8 @@ test('accepting a second round on one day asks first', async ({ createMember, op
   const page = await openApp(woman);
   await openConversation(page, t, 'Ren');
 
-  await getButton(page, 'Accept').click();
-  await getButton(page, 'Accept anyway').click();
+  await pressButton(page, 'Accept');
+  await pressButton(page, 'Accept anyway');
 
   await expect(page.getByText('Round confirmed', { exact: true })).toBeVisible();
   expect((await woman.api.get('/rounds')).items).toHaveLength(2);

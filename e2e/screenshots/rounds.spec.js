@@ -3,25 +3,23 @@ import {
   captureScreen,
   expect,
   failRoute,
+  getButton,
   holdRoute,
+  LONGEST_NICKNAME,
   matchMembers,
   pickDateTime,
+  pressButton,
   test,
 } from '../support';
 import { markDays, openCalendar } from '../support/calendar';
 import { createMatchedPair, openConversation } from '../support/chat';
 import { createAcceptedRound, proposeRound } from '../support/rounds';
 
-const LONGEST_NICKNAME = 'ウィークエンドゴルファーのひろみです千葉';
 const LONGEST_ROUND = {
   course: '日和ヒルズインターナショナルゴルフリゾート'.repeat(3).slice(0, 60),
   meetingPoint: 'the ticket gates at the east exit of Kaihin-Makuhari Station',
   costSplit: 'proposer_pays',
 };
-
-function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
 
 test('sending an invitation', { tag: '@main' }, async ({ createMember, openApp, t }) => {
   const { woman, man } = await createMatchedPair(createMember);
@@ -32,7 +30,7 @@ test('sending an invitation', { tag: '@main' }, async ({ createMember, openApp, 
   await openConversation(page, t, 'Ren');
   const submitButton = getButton(page, t('rounds:invitation.submit'));
 
-  await getButton(page, t('chat:composer.invite')).click();
+  await pressButton(page, t('chat:composer.invite'));
   await expect(submitButton).toBeInViewport();
   await captureScreen(page, 'invitation-empty');
 
@@ -41,7 +39,7 @@ test('sending an invitation', { tag: '@main' }, async ({ createMember, openApp, 
   await captureScreen(page, 'invitation-errors');
 
   await page.getByRole('radio').first().click();
-  await pickDateTime(getButton(page, t('rounds:invitation.teeTime')), '08:24');
+  await pickDateTime(page.getByRole('button', { name: t('rounds:invitation.teeTime') }), '08:24');
   await page.getByLabel(t('rounds:invitation.course')).fill('Hiyori Hills Golf Club');
   await captureScreen(page, 'invitation');
 
@@ -61,17 +59,17 @@ test('longest text', { tag: '@main' }, async ({ createMember, openApp, t }) => {
   await expect(getButton(page, t('rounds:card.accept'))).toBeInViewport();
   await captureScreen(page, 'card-longest');
 
-  await getButton(page, t('rounds:card.accept')).click();
+  await pressButton(page, t('rounds:card.accept'));
   await expect(getButton(page, t('rounds:notNow'))).toBeInViewport();
   await captureScreen(page, 'same-day');
 
-  await getButton(page, t('rounds:sameDay.confirm')).click();
-  await getButton(page, t('common:actions.back')).click();
+  await pressButton(page, t('rounds:sameDay.confirm'));
+  await pressButton(page, t('common:actions.back'));
   await openCalendar(page, t);
   await getButton(page, /^Hiyori Hills/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'list-longest');
 
-  await getButton(page, LONGEST_ROUND.course).click();
+  await page.getByRole('button', { name: LONGEST_ROUND.course }).click();
   await expect(getButton(page, t('rounds:detail.openChat'))).toBeInViewport();
   await captureScreen(page, 'detail-longest');
 });
@@ -86,7 +84,7 @@ test('without premium', { tag: '@main' }, async ({ createMember, openApp, t }) =
   await expect(getButton(page, t('rounds:card.decline'))).toBeInViewport();
   await captureScreen(page, 'card-no-premium');
 
-  await getButton(page, t('rounds:card.decline')).click();
+  await pressButton(page, t('rounds:card.decline'));
   await expect(getButton(page, t('rounds:notNow'))).toBeInViewport();
   await captureScreen(page, 'decline');
 });
@@ -106,7 +104,7 @@ test('loading, error and unverified', async ({ createMember, openApp, t }) => {
   await captureScreen(page, 'card-error');
 
   restoreRoute();
-  await getButton(page, t('common:actions.retry')).click();
+  await pressButton(page, t('common:actions.retry'));
   await expect(page.getByText(t('rounds:card.hiddenDetails'))).toBeVisible();
   await captureScreen(page, 'card-unverified');
 });

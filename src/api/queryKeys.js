@@ -26,6 +26,11 @@ export const matchKeys = {
   unreadCount: [...queryKeys.matches, 'unreadCount'],
 };
 
+export const roundKeys = {
+  details: [...queryKeys.rounds, 'detail'],
+  upcoming: [...queryKeys.rounds, 'upcoming'],
+};
+
 /** The keys of mutations that other components observe. A decision is a like or a skip. */
 export const mutationKeys = {
   decisions: ['decisions'],

@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { reloadAvailabilityQueries } from '../../api/availabilityCache';
 import { queryClient, reloadQueries } from '../../api/queryClient';
-import { queryKeys } from '../../api/queryKeys';
+import { queryKeys, roundKeys } from '../../api/queryKeys';
 import {
   acceptRound,
   cancelRound,
@@ -16,15 +16,13 @@ import { i18n } from '../../i18n';
 import { getJapanInstant, getToday } from '../../utils/days';
 import { isRoundActive } from './status';
 
-const UPCOMING_ROUNDS_KEY = [...queryKeys.rounds, 'upcoming'];
-
 // Applies while the tee time has passed on the device's clock but not on the server's.
 const CLOCK_SKEW_INTERVAL_MS = 30_000;
 // A timer overflows after 24 days.
 const MAX_REFETCH_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 function getRoundKey(roundId) {
-  return [...queryKeys.rounds, 'detail', roundId];
+  return [...roundKeys.details, roundId];
 }
 
 /** The calendar marks every round, so it needs all pages at once. */
@@ -46,7 +44,7 @@ function selectRoundsFromToday(rounds) {
 
 export function useUpcomingRounds() {
   return useQuery({
-    queryKey: UPCOMING_ROUNDS_KEY,
+    queryKey: roundKeys.upcoming,
     queryFn: fetchAllUpcomingRounds,
     select: selectRoundsFromToday,
   });
@@ -73,7 +71,7 @@ export function useRound(roundId) {
 export function reloadRoundQueries(round) {
   reloadQueries(getRoundKey(round.id));
   if (round.state === 'accepted' || round.state === 'canceled') {
-    reloadQueries(UPCOMING_ROUNDS_KEY);
+    reloadQueries(roundKeys.upcoming);
     reloadQueries(queryKeys.candidates);
     reloadAvailabilityQueries();
   }
@@ -82,7 +80,7 @@ export function reloadRoundQueries(round) {
 function storeRound(round) {
   queryClient.setQueryData(getRoundKey(round.id), round);
   if (round.state === 'canceled') {
-    queryClient.setQueryData(UPCOMING_ROUNDS_KEY, (rounds) =>
+    queryClient.setQueryData(roundKeys.upcoming, (rounds) =>
       rounds?.filter(({ id }) => id !== round.id),
     );
   }

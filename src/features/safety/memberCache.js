@@ -1,7 +1,7 @@
 /** Edits every cached query that can show another member. */
 import { buildPagesUpdater } from '../../api/pagedQuery';
 import { getCachedItems, queryClient, reloadQueries } from '../../api/queryClient';
-import { matchKeys, queryKeys } from '../../api/queryKeys';
+import { matchKeys, queryKeys, roundKeys } from '../../api/queryKeys';
 
 const MEMBER_QUERY_KEYS = [
   queryKeys.candidates,
@@ -51,7 +51,7 @@ export async function removeCachedMember(userId) {
   filterPagedLists(queryKeys.likes, isOtherMember);
   filterPagedLists(queryKeys.matches, (match) => isOtherMember(match.partner));
   filterPagedLists(queryKeys.posts, (post) => isOtherMember(post.author));
-  queryClient.setQueryData([...queryKeys.rounds, 'upcoming'], (rounds) =>
+  queryClient.setQueryData(roundKeys.upcoming, (rounds) =>
     rounds?.filter((round) => isOtherMember(round.partner)),
   );
   queryClient.setQueryData([...queryKeys.profiles, userId], null);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fetchLikePage } from '../../../api/likes';
 import { queryClient, saveQueryCache } from '../../../api/queryClient';
-import { matchKeys, queryKeys } from '../../../api/queryKeys';
+import { matchKeys, queryKeys, roundKeys } from '../../../api/queryKeys';
 import { appStorage } from '../../../store/storage';
 import { buildPage, fakeApi, fakeNetwork, pressButton } from '../../../testing';
 import { buildMatch, buildMessage } from '../../chat/testing';
@@ -38,7 +38,7 @@ test.each([
   [queryKeys.likes, buildPages(profiles)],
   [matchKeys.lists, buildPages(matches)],
   [queryKeys.posts, buildPages(profiles.map((author) => ({ author })))],
-  [[...queryKeys.rounds, 'upcoming'], matches.map(({ partner }) => buildRound({ partner }))],
+  [roundKeys.upcoming, matches.map(({ partner }) => buildRound({ partner }))],
 ])('removes only the blocked member from the stored list %j', async (queryKey, data) => {
   const { user, platform } = await renderSheet();
   await storeQuery(platform, queryKey, data);
