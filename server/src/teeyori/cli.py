@@ -7,6 +7,7 @@ from pathlib import Path
 from typing import Annotated, NoReturn
 
 import typer
+from alembic.util import CommandError
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
@@ -37,6 +38,8 @@ def migrate() -> None:
         migrate_database(load_settings())
     except OperationalError as error:
         exit_with_error(f"cannot migrate the database: {error.orig}")
+    except CommandError as error:
+        exit_with_error(f"the database is from a later version of Teeyori: {error}")
     except OSError as error:
         exit_with_error(f"cannot create TEEYORI_DATA_DIRECTORY: {error}")
     typer.echo("The database is up to date.")
@@ -113,8 +116,13 @@ def require_cluster_extra(settings: Settings) -> None:
 
 
 def require_migrated_database(settings: Settings) -> None:
+    if not settings.data_directory.is_dir():
+        exit_with_error(
+            f"TEEYORI_DATA_DIRECTORY {settings.data_directory} does not exist:"
+            " mount or restore it, or run `teeyori migrate` for a new deployment"
+        )
     try:
-        if not settings.data_directory.exists() or has_pending_migrations(settings):
+        if has_pending_migrations(settings):
             exit_with_error(
                 f"the database {settings.get_database_url()} is not migrated: run `teeyori migrate`"
             )

@@ -1,10 +1,12 @@
 import hmac
+from ipaddress import ip_network
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, PositiveFloat, SecretStr
+from pydantic import Field, PositiveFloat, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import ArgumentError
 
 REDIS_TIMEOUT_SECONDS = 2
 
@@ -19,7 +21,7 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     data_directory: Path = Path("data")
     database_url: str | None = Field(
-        default=None, pattern=r"^(sqlite|postgresql(\+psycopg)?)://", repr=False
+        default=None, pattern=r"^(sqlite:///.|postgresql(\+psycopg)?://)", repr=False
     )
     # Shorter than the app's 10-second request timeout, so that the app receives the 503.
     database_timeout_seconds: PositiveFloat = 8
@@ -31,7 +33,26 @@ class Settings(BaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: str | None = Field(default=None, repr=False)
-    mail_from: str = "Teeyori <no-reply@localhost>"
+    mail_from: str = Field(default="Teeyori <no-reply@localhost>", pattern=r"\w@\w")
+
+    @field_validator("database_url")
+    @classmethod
+    def require_parsable_url(cls, url: str | None) -> str | None:
+        try:
+            if url is not None:
+                make_url(url)
+        except (ArgumentError, ValueError):
+            # SQLAlchemy's message can quote a part of the password.
+            raise ValueError("expected postgresql://USER:PASSWORD@HOST:PORT/DATABASE") from None
+        return url
+
+    @field_validator("trusted_proxies")
+    @classmethod
+    def require_ip_networks(cls, proxies: str) -> str:
+        """Uvicorn ignores any other entry, and all members then share the proxy's rate limits."""
+        for proxy in proxies.split(","):
+            ip_network(proxy.strip())
+        return proxies
 
     def get_database_url(self) -> URL:
         """Return `database_url`, or by default the URL of a SQLite file in `data_directory`."""
