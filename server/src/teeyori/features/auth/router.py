@@ -1,6 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
+from http import HTTPStatus
 
-from fastapi import APIRouter, Depends, Request, Response, status
+from fastapi import APIRouter, Depends, Request, Response
 from fastapi.concurrency import run_in_threadpool
 
 from teeyori.core.dependencies import AppContext, RequestLanguage
@@ -30,7 +31,7 @@ def enforce_sign_in_limit(request: Request, context: AppContext) -> None:
 SIGN_IN_LIMIT = Depends(enforce_sign_in_limit)
 
 
-@router.post("/code", status_code=status.HTTP_202_ACCEPTED, response_class=Response)
+@router.post("/code", status_code=HTTPStatus.ACCEPTED, response_class=Response)
 async def send_code(
     body: CodeRequest, request: Request, language: RequestLanguage, context: AppContext
 ) -> None:
@@ -47,7 +48,7 @@ async def send_code(
         raise
 
 
-@router.post("/signup", status_code=status.HTTP_201_CREATED, dependencies=[SIGN_IN_LIMIT])
+@router.post("/signup", status_code=HTTPStatus.CREATED, dependencies=[SIGN_IN_LIMIT])
 async def sign_up(body: SignUpRequest, context: AppContext) -> TokenPair:
     """Create an account for an adult who has received the code."""
     return await run_in_executor(password_executor, service.sign_up, context, body)
@@ -73,7 +74,7 @@ def refresh_tokens(body: RefreshTokenRequest, context: AppContext) -> TokenPair:
     return sessions.refresh_auth_session(context, body.refresh_token)
 
 
-@router.post("/logout", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/logout", status_code=HTTPStatus.NO_CONTENT)
 def sign_out(body: RefreshTokenRequest, context: AppContext) -> None:
     """Revoke this device's tokens, delete its push token and close its sockets."""
     sessions.end_auth_session(context, body.refresh_token)

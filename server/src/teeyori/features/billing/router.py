@@ -39,12 +39,12 @@ def get_subscription(
 
 @router.post("/billing/checkout")
 def create_checkout(
-    request: CheckoutRequest, current_user: CurrentMember, context: AppContext
+    body: CheckoutRequest, current_user: CurrentMember, context: AppContext
 ) -> Checkout:
     """Start a purchase. The subscription changes only when the provider reports the payment."""
     with context.database.begin_read() as session:
         service.require_plan_eligibility(session, current_user.id)
-    checkout_id = get_provider(context).create_checkout(current_user.id, request.plan)
+    checkout_id = get_provider(context).create_checkout(current_user.id, body.plan)
     return Checkout(checkout_id=checkout_id)
 
 

@@ -1,4 +1,6 @@
-from fastapi import APIRouter, status
+from http import HTTPStatus
+
+from fastapi import APIRouter
 
 from teeyori.core.dependencies import AppContext, RequestLanguage
 from teeyori.features.auth.dependencies import CurrentUser
@@ -13,7 +15,7 @@ from teeyori.models.notifications import NotificationType
 router = APIRouter(tags=["notifications"])
 
 
-@router.put("/me/push-token", status_code=status.HTTP_204_NO_CONTENT)
+@router.put("/me/push-token", status_code=HTTPStatus.NO_CONTENT)
 def register_push_token(
     body: PushTokenRequest,
     language: RequestLanguage,
