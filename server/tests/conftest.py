@@ -11,13 +11,14 @@ from teeyori.adapters.bundle import Adapters
 from teeyori.adapters.media_storage import FileMediaStorage
 from teeyori.features.auth.passwords import password_context
 from teeyori.main import create_app
-from tests.support import accounts
 from tests.support.databases import open_test_databases
 from tests.support.fakes import ManualClock, RecordingMailSender, RecordingPushSender
 from tests.support.processes import run_server_process
 from tests.support.publisher import RecordingPublisher
 from tests.support.settings import build_settings
 from tests.support.sockets import SocketClient, serve_in_thread
+
+pytest_plugins = ["tests.support.account_fixtures"]
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -117,21 +118,6 @@ def insert_rows(database):
                 session.flush()
 
     return insert
-
-
-@pytest.fixture
-def create_user(context):
-    return partial(accounts.create_user, context)
-
-
-@pytest.fixture
-def create_member(context):
-    return partial(accounts.create_member, context)
-
-
-@pytest.fixture
-def create_moderator(context):
-    return partial(accounts.create_moderator, context)
 
 
 @pytest.fixture

@@ -4,8 +4,9 @@ import pytest
 
 from tests.support.matches import create_match, send_message
 from tests.support.media import save_profile, upload_image
+from tests.support.responses import fetch_json
 from tests.support.rounds import create_proposed_round
-from tests.support.safety import block_member, fetch_json, suspend_member
+from tests.support.safety import block_member, suspend_member
 
 REFUSAL_STATUSES = {"stranger": 404, "blocked": 404, "suspended": 403}
 
@@ -13,11 +14,6 @@ REFUSAL_STATUSES = {"stranger": 404, "blocked": 404, "suspended": 403}
 @pytest.fixture(params=REFUSAL_STATUSES)
 def reader_type(request):
     return request.param
-
-
-@pytest.fixture
-def owner(create_member):
-    return create_member()
 
 
 @pytest.fixture

@@ -3,9 +3,11 @@ from datetime import timedelta
 import pytest
 
 from teeyori.models.profiles import VerificationState
+from tests.support.accounts import set_verification
 from tests.support.availability import mark_day
+from tests.support.billing import build_subscription
 from tests.support.likes import send_like, skip_member
-from tests.support.matches import build_subscription, create_match, send_message, set_verification
+from tests.support.matches import create_match, send_message
 from tests.support.media import publish_post, save_profile, submit_verification
 from tests.support.rounds import ROUND_DAY, create_accepted_round
 from tests.support.safety import block_member, create_report

@@ -4,9 +4,9 @@ from tests.support.candidates import get_candidate_ids
 from tests.support.feed import fetch_posts
 from tests.support.matches import create_match, get_match
 from tests.support.media import list_stored_files, publish_post, submit_verification
-from tests.support.responses import get_error
+from tests.support.responses import fetch_items, get_error
 from tests.support.rounds import create_accepted_round, get_round
-from tests.support.safety import delete_account, fetch_items
+from tests.support.safety import delete_account
 
 
 def test_deletion_revokes_the_access_token(client, member):
@@ -33,12 +33,17 @@ def test_deletion_erases_the_credentials_and_birth_date(client, database, create
     assert (user.email, user.password_hash, user.signup_birth_date) == (None, None, None)
 
 
-def test_deletion_hides_the_profile_and_posts_at_once(client, member, partner):
+def test_deletion_hides_the_profile_at_once(client, member, partner):
+    delete_account(client, member)
+
+    assert get_candidate_ids(client, partner) == []
+
+
+def test_deletion_hides_the_posts_at_once(client, member, partner):
     publish_post(client, member)
 
     delete_account(client, member)
 
-    assert get_candidate_ids(client, partner) == []
     assert fetch_posts(client, partner) == []
 
 

@@ -1,8 +1,7 @@
 from teeyori.features.accounts.router import EXPORTS_PER_USER
 from teeyori.models.profiles import VerificationState
-from tests.support.responses import get_error
+from tests.support.responses import fetch_json, get_error
 from tests.support.rounds import create_proposed_round
-from tests.support.safety import fetch_json
 
 
 def test_export_has_data_of_every_feature(client, established_member):
@@ -11,11 +10,14 @@ def test_export_has_data_of_every_feature(client, established_member):
     assert [field_name for field_name, value in export.items() if not value] == []
 
 
-def test_export_has_the_account_and_working_photo_urls(client, established_member):
-    account = fetch_json(client, established_member, "/me/export")["account"]
+def test_export_has_the_email_address(client, member):
+    assert fetch_json(client, member, "/me/export")["account"]["email"] == member.email
 
-    assert account["email"] == established_member.email
-    assert client.get(account["profile"]["photos"][0]["url"]).status_code == 200
+
+def test_export_has_working_photo_urls(client, established_member):
+    profile = fetch_json(client, established_member, "/me/export")["account"]["profile"]
+
+    assert client.get(profile["photos"][0]["url"]).status_code == 200
 
 
 def test_export_has_only_the_messages_that_the_member_sent(client, established_member):

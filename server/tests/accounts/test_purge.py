@@ -7,8 +7,9 @@ from teeyori.models.base import Base
 from tests.support.feed import fetch_posts
 from tests.support.matches import list_messages
 from tests.support.media import list_stored_files, publish_post, save_profile
+from tests.support.responses import fetch_items
 from tests.support.rounds import get_round
-from tests.support.safety import delete_account, fetch_items
+from tests.support.safety import delete_account
 
 
 @pytest.fixture

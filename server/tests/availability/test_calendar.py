@@ -11,11 +11,6 @@ YESTERDAY = TODAY - timedelta(days=1)
 TOMORROW = TODAY + timedelta(days=1)
 
 
-@pytest.fixture
-def member(create_member):
-    return create_member()
-
-
 def get_calendar(client, member):
     return client.get("/me/availability", headers=member.headers).json()["items"]
 

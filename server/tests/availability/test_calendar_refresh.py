@@ -1,7 +1,6 @@
 from datetime import timedelta
 from unittest.mock import Mock
 
-import pytest
 import uvicorn
 from sqlalchemy import select
 
@@ -11,16 +10,6 @@ from teeyori.models.availability import Availability
 from tests.support.availability import mark_day
 from tests.support.candidates import get_candidate_ids
 from tests.support.fakes import TODAY
-
-
-@pytest.fixture
-def viewer(create_member):
-    return create_member()
-
-
-@pytest.fixture
-def candidate(create_member):
-    return create_member()
 
 
 def test_a_day_marked_months_ahead_counts_when_it_is_near(

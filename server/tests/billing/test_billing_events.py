@@ -6,8 +6,8 @@ import pytest
 
 from teeyori.adapters.billing import BillingEvent, BillingEventType
 from teeyori.models.subscriptions import Plan, SubscriptionState
+from tests.support.billing import build_subscription
 from tests.support.fakes import NOW
-from tests.support.matches import build_subscription
 from tests.support.responses import get_error
 
 TRANSITIONS = [

@@ -3,7 +3,7 @@ from teeyori.adapters.billing import BillingEventType
 from teeyori.features.billing.jobs import apply_due_events
 from teeyori.models.profiles import Gender
 from teeyori.models.subscriptions import Plan
-from tests.support.matches import build_subscription
+from tests.support.billing import build_subscription
 
 
 def test_premium_ends_with_the_period_before_the_job_runs(clock, context, get_subscription, man):

@@ -2,11 +2,12 @@ import pytest
 
 from teeyori.features.matches.service import close_match, create_match
 from teeyori.models.profiles import Gender, VerificationState, Visibility
-from teeyori.models.safety import Block, Report, ReportReason, ReportState
+from teeyori.models.safety import Report, ReportReason, ReportState
 from teeyori.models.users import UserStatus
 from tests.support.candidates import get_candidate_ids
 from tests.support.fakes import NOW
 from tests.support.likes import send_like
+from tests.support.safety import insert_block
 
 
 def build_report(reporter, target, state=ReportState.OPEN):
@@ -40,10 +41,10 @@ def test_excludes_a_hidden_member(client, create_member, viewer, attributes):
     assert get_candidate_ids(client, viewer) == []
 
 
-def test_a_block_excludes_each_member_for_the_other(client, create_member, insert_rows, viewer):
+def test_a_block_excludes_each_member_for_the_other(client, create_member, viewer):
     member = create_member()
 
-    insert_rows(Block(blocker_id=viewer.id, blocked_id=member.id, created_at=NOW))
+    insert_block(viewer, member)
 
     assert get_candidate_ids(client, viewer) == []
     assert get_candidate_ids(client, member) == []

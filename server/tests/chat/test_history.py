@@ -1,5 +1,6 @@
 from teeyori.models.profiles import VerificationState
-from tests.support.matches import list_messages, send_message, set_verification
+from tests.support.accounts import set_verification
+from tests.support.matches import list_messages, send_message
 from tests.support.responses import get_error
 
 

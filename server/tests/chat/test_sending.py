@@ -8,15 +8,14 @@ from teeyori.core.errors import UnavailableError
 from teeyori.features.chat.rate_limits import MESSAGES_PER_MEMBER
 from teeyori.models.profiles import Gender, VerificationState
 from teeyori.models.users import UserStatus
+from tests.support.accounts import set_status, set_verification
+from tests.support.billing import build_subscription
 from tests.support.matches import (
     block_partner,
-    build_subscription,
     close_match,
     create_match,
     list_messages,
     send_message,
-    set_status,
-    set_verification,
 )
 from tests.support.waiting import run_simultaneously
 

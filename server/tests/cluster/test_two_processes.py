@@ -10,7 +10,8 @@ from tests.support.likes import send_like
 from tests.support.matches import build_send_payload, create_match
 from tests.support.media import upload_image
 from tests.support.redis_server import requires_redis
-from tests.support.safety import fetch_items, suspend_member
+from tests.support.responses import fetch_items
+from tests.support.safety import suspend_member
 from tests.support.waiting import run_simultaneously
 
 pytestmark = [requires_postgresql, requires_redis]

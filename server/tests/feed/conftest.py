@@ -9,10 +9,5 @@ def author(create_member):
 
 
 @pytest.fixture
-def viewer(create_member):
-    return create_member()
-
-
-@pytest.fixture
 def post(client, author):
     return publish_post(client, author)

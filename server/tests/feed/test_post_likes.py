@@ -2,9 +2,8 @@ from functools import partial
 
 import pytest
 
-from teeyori.models.safety import Block
-from tests.support.fakes import NOW
 from tests.support.feed import fetch_posts
+from tests.support.safety import insert_block
 from tests.support.waiting import run_simultaneously
 
 
@@ -45,7 +44,7 @@ def test_simultaneous_likes_are_all_counted(client, create_member, author, like_
     assert fetch_posts(client, author)[0]["likeCount"] == 10
 
 
-def test_blocked_member_cannot_like(client, insert_rows, author, viewer, like_url):
-    insert_rows(Block(blocker_id=author.id, blocked_id=viewer.id, created_at=NOW))
+def test_blocked_member_cannot_like(client, author, viewer, like_url):
+    insert_block(author, viewer)
 
     assert client.put(like_url, headers=viewer.headers).status_code == 404

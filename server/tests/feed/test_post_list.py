@@ -1,16 +1,16 @@
 from datetime import timedelta
-from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
 
 from teeyori.models.posts import Post
 from teeyori.models.profiles import Visibility
-from teeyori.models.safety import Block
 from teeyori.models.users import UserStatus
 from tests.support.fakes import NOW
-from tests.support.feed import fetch_feed, fetch_posts
+from tests.support.feed import fetch_posts
+from tests.support.queries import count_queries
+from tests.support.responses import fetch_json
+from tests.support.safety import insert_block
 
 
 def build_post(author, caption="", created_at=NOW):
@@ -32,8 +32,8 @@ def test_feed_is_newest_first(client, insert_rows, author, viewer):
 def test_pages_list_posts_with_equal_times_once(client, insert_rows, author, viewer):
     insert_rows(*(build_post(author, caption) for caption in "abc"))
 
-    first_page = fetch_feed(client, viewer, limit=2)
-    last_page = fetch_feed(client, viewer, limit=2, cursor=first_page["nextCursor"])
+    first_page = fetch_json(client, viewer, "/posts", limit=2)
+    last_page = fetch_json(client, viewer, "/posts", limit=2, cursor=first_page["nextCursor"])
 
     assert sorted(list_captions(first_page["items"] + last_page["items"])) == ["a", "b", "c"]
     assert last_page["nextCursor"] is None
@@ -57,21 +57,15 @@ def test_feed_omits_a_hidden_author(client, insert_rows, create_member, viewer, 
 def test_feed_omits_a_blocked_author(client, insert_rows, author, viewer):
     insert_rows(build_post(author))
 
-    insert_rows(Block(blocker_id=viewer.id, blocked_id=author.id, created_at=NOW))
+    insert_block(viewer, author)
 
     assert fetch_posts(client, viewer) == []
 
 
-def test_query_count_does_not_depend_on_page_length(
-    client, database, insert_rows, create_member, viewer
-):
+def test_query_count_does_not_depend_on_page_length(client, insert_rows, create_member, viewer):
     insert_rows(*(build_post(create_member()) for _ in range(10)))
-    query_listener = Mock()
-    event.listen(database.engine, "before_cursor_execute", query_listener)
 
-    def count_queries(limit):
-        query_listener.reset_mock()
-        fetch_posts(client, viewer, limit=limit)
-        return query_listener.call_count
+    short_page_count = count_queries(client, viewer, "/posts", limit=1)
+    long_page_count = count_queries(client, viewer, "/posts", limit=10)
 
-    assert count_queries(limit=10) == count_queries(limit=1) > 0
+    assert long_page_count == short_page_count > 0

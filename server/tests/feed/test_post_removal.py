@@ -11,11 +11,6 @@ from tests.support.media import list_stored_files
 
 
 @pytest.fixture
-def moderator(create_moderator):
-    return create_moderator()
-
-
-@pytest.fixture
 def removed_post(database, post):
     post_id = UUID(post["id"])
     with database.begin_write() as session:

@@ -1,8 +1,7 @@
 import pytest
 
-from teeyori.models.safety import Block
-from tests.support.fakes import NOW
 from tests.support.likes import get_like_list_ids, get_like_summary, send_like, skip_member
+from tests.support.safety import insert_block
 
 
 def test_a_like_is_only_in_the_recipients_received_list(client, sender, recipient):
@@ -53,24 +52,22 @@ def test_a_matched_member_is_not_listed(client, sender, recipient, direction):
     assert get_like_list_ids(client, sender, direction) == []
 
 
-def test_a_block_hides_the_like_from_both_members(client, insert_rows, sender, recipient):
+def test_a_block_hides_the_like_from_both_members(client, sender, recipient):
     send_like(client, sender, recipient)
 
-    insert_rows(Block(blocker_id=recipient.id, blocked_id=sender.id, created_at=NOW))
+    insert_block(recipient, sender)
 
     assert get_like_list_ids(client, recipient, "received") == []
     assert get_like_list_ids(client, sender, "sent") == []
 
 
-def test_the_received_count_includes_only_listed_likes(
-    client, create_member, insert_rows, recipient
-):
+def test_the_received_count_includes_only_listed_likes(client, create_member, recipient):
     pending, matched, skipped, blocked = (create_member() for _ in range(4))
     for sender in (pending, matched, skipped, blocked):
         send_like(client, sender, recipient)
     send_like(client, recipient, matched)
     skip_member(client, recipient, skipped)
-    insert_rows(Block(blocker_id=recipient.id, blocked_id=blocked.id, created_at=NOW))
+    insert_block(recipient, blocked)
 
     assert get_like_summary(client, recipient)["receivedCount"] == 1
 

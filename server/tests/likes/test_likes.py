@@ -4,11 +4,11 @@ import pytest
 
 from teeyori.features.matches.service import close_match
 from teeyori.models.profiles import Gender, VerificationState, Visibility
-from teeyori.models.safety import Block
 from teeyori.models.users import UserStatus
 from tests.support.fakes import NOW
 from tests.support.likes import send_like
 from tests.support.responses import get_error
+from tests.support.safety import insert_block
 
 
 def test_a_one_sided_like_creates_no_match(client, sender, recipient):
@@ -96,7 +96,7 @@ def test_refuses_a_like_for_a_hidden_member(client, create_member, sender, attri
     assert send_like(client, sender, create_member(**attributes)).status_code == 404
 
 
-def test_refuses_a_like_for_a_member_who_blocked_the_sender(client, insert_rows, sender, recipient):
-    insert_rows(Block(blocker_id=recipient.id, blocked_id=sender.id, created_at=NOW))
+def test_refuses_a_like_for_a_member_who_blocked_the_sender(client, sender, recipient):
+    insert_block(recipient, sender)
 
     assert send_like(client, sender, recipient).status_code == 404

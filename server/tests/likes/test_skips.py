@@ -1,7 +1,6 @@
 from datetime import timedelta
 from uuid import uuid4
 
-import pytest
 from sqlalchemy import select
 
 from teeyori.features.likes.jobs import purge_expired_skips
@@ -9,16 +8,6 @@ from teeyori.models.likes import Skip
 from tests.support.candidates import get_candidate_ids
 from tests.support.fakes import NOW
 from tests.support.likes import get_like_list_ids, send_like, skip_member, undo_skip
-
-
-@pytest.fixture
-def viewer(create_member):
-    return create_member()
-
-
-@pytest.fixture
-def candidate(create_member):
-    return create_member()
 
 
 def test_a_skip_excludes_the_candidate_for_14_days(client, clock, viewer, candidate):

@@ -4,6 +4,7 @@ from sqlalchemy import delete
 from teeyori.features.matches.service import close_all_matches
 from teeyori.models.profiles import Profile
 from teeyori.models.users import UserStatus
+from tests.support.accounts import set_status
 from tests.support.fakes import NOW
 from tests.support.matches import (
     block_partner,
@@ -12,14 +13,8 @@ from tests.support.matches import (
     get_match,
     list_messages,
     send_message,
-    set_status,
 )
 from tests.support.responses import get_error
-
-
-@pytest.fixture
-def member(create_member):
-    return create_member()
 
 
 @pytest.fixture

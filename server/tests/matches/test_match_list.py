@@ -1,12 +1,12 @@
 from teeyori.models.profiles import Gender, VerificationState
+from tests.support.availability import mark_day
 from tests.support.fakes import TODAY
 from tests.support.matches import close_match, create_match, get_match, send_message
-from tests.support.responses import get_error
+from tests.support.responses import fetch_items, get_error
 
 
 def list_match_ids(client, member, **parameters):
-    page = client.get("/matches", params=parameters, headers=member.headers).json()
-    return [match["id"] for match in page["items"]]
+    return [match["id"] for match in fetch_items(client, member, "/matches", **parameters)]
 
 
 def test_creating_a_match_emits_it_to_both_members(create_member, publisher):
@@ -132,8 +132,8 @@ def test_unverified_member_gets_the_count_without_the_preview_text(client, creat
 
 def test_match_includes_the_overlapping_days(client, create_member):
     member, partner = create_member(), create_member()
-    client.put(f"/me/availability/{TODAY}", json={"slot": "full"}, headers=member.headers)
-    client.put(f"/me/availability/{TODAY}", json={"slot": "pm"}, headers=partner.headers)
+    mark_day(client, member, TODAY, "full")
+    mark_day(client, partner, TODAY, "pm")
 
     profile = get_match(client, member, create_match(member, partner))["partner"]["profile"]
 

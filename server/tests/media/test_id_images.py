@@ -7,11 +7,6 @@ from teeyori.models.audit import AuditAction, AuditEntry
 from tests.support.media import decode_image, list_stored_files, upload_image
 
 
-@pytest.fixture
-def owner(create_member):
-    return create_member()
-
-
 @pytest.fixture(params=["document", "selfie"])
 def id_image(request, client, owner):
     return upload_image(client, owner, request.param)

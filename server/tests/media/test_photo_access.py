@@ -1,21 +1,10 @@
 import pytest
-from sqlalchemy import update
 
 from teeyori.features.media.urls import build_photo, build_viewer
-from teeyori.models.safety import Block
-from teeyori.models.users import User, UserStatus
-from tests.support.fakes import NOW
+from teeyori.models.users import UserStatus
+from tests.support.accounts import set_status
 from tests.support.media import save_profile, upload_image
-
-
-@pytest.fixture
-def owner(create_member):
-    return create_member()
-
-
-@pytest.fixture
-def viewer(create_member):
-    return create_member()
+from tests.support.safety import insert_block
 
 
 @pytest.fixture
@@ -30,11 +19,6 @@ def photo_url(client, owner, viewer, photo_key):
 
 def fetch_photo_url(client, viewer, owner):
     return client.get(f"/profiles/{owner.id}", headers=viewer.headers).json()["photos"][0]["url"]
-
-
-def suspend_account(database, account):
-    with database.begin_write() as session:
-        session.execute(update(User).filter_by(id=account.id).values(status=UserStatus.SUSPENDED))
 
 
 def test_signed_url_serves_a_privately_cacheable_photo(client, photo_url):
@@ -79,20 +63,20 @@ def test_token_is_bound_to_its_key(client, photo_url, photo_key, owner):
     assert client.get(photo_url.replace(photo_key, other_key)).status_code == 403
 
 
-def test_block_invalidates_an_issued_url(client, insert_rows, photo_url, owner, viewer):
-    insert_rows(Block(blocker_id=owner.id, blocked_id=viewer.id, created_at=NOW))
+def test_block_invalidates_an_issued_url(client, photo_url, owner, viewer):
+    insert_block(owner, viewer)
 
     assert client.get(photo_url).status_code == 404
 
 
-def test_suspension_of_the_owner_invalidates_an_issued_url(client, database, photo_url, owner):
-    suspend_account(database, owner)
+def test_suspension_of_the_owner_invalidates_an_issued_url(client, photo_url, owner):
+    set_status(owner, UserStatus.SUSPENDED)
 
     assert client.get(photo_url).status_code == 404
 
 
-def test_suspension_of_the_viewer_invalidates_an_issued_url(client, database, photo_url, viewer):
-    suspend_account(database, viewer)
+def test_suspension_of_the_viewer_invalidates_an_issued_url(client, photo_url, viewer):
+    set_status(viewer, UserStatus.SUSPENDED)
 
     assert client.get(photo_url).status_code == 404
 
@@ -106,7 +90,7 @@ def test_replacing_a_photo_invalidates_an_issued_url(client, photo_url, owner):
 def test_moderator_reads_the_photo_of_a_suspended_member(
     client, context, create_moderator, photo_key, owner
 ):
-    suspend_account(context.database, owner)
+    set_status(owner, UserStatus.SUSPENDED)
     photo = build_photo(build_viewer(context, create_moderator().id), photo_key)
 
     assert client.get(photo.url).status_code == 200

@@ -4,11 +4,6 @@ from tests.support.safety import create_report
 
 
 @pytest.fixture
-def moderator(create_moderator):
-    return create_moderator()
-
-
-@pytest.fixture
 def member(create_member):
     return create_member(nickname="Saki")
 

@@ -1,13 +1,8 @@
 import pytest
 
 from tests.support.media import publish_post, upload_image
-from tests.support.safety import (
-    fetch_items,
-    fetch_json,
-    reinstate_member,
-    resolve_report,
-    suspend_member,
-)
+from tests.support.responses import fetch_items, fetch_json
+from tests.support.safety import reinstate_member, resolve_report, suspend_member
 
 AUDIT_PATH = "/moderation/audit-entries"
 

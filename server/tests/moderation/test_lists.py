@@ -1,11 +1,10 @@
-from unittest.mock import Mock
-
 import pytest
-from sqlalchemy import event
 
 from teeyori.models.profiles import VerificationState
 from tests.support.media import submit_verification
-from tests.support.safety import fetch_items, fetch_json, resolve_report
+from tests.support.queries import count_queries
+from tests.support.responses import fetch_json
+from tests.support.safety import resolve_report
 
 MEMBER_COUNT = 3
 
@@ -27,13 +26,10 @@ def test_counts_are_those_of_the_undecided_items(client, moderator):
 
 
 @pytest.mark.parametrize("list_name", ["verifications", "reports", "audit-entries"])
-def test_query_count_does_not_depend_on_page_length(client, database, moderator, list_name):
-    query_listener = Mock()
-    event.listen(database.engine, "before_cursor_execute", query_listener)
+def test_query_count_does_not_depend_on_page_length(client, moderator, list_name):
+    path = f"/moderation/{list_name}"
 
-    def count_queries(limit):
-        query_listener.reset_mock()
-        fetch_items(client, moderator, f"/moderation/{list_name}", limit=limit)
-        return query_listener.call_count
+    short_page_count = count_queries(client, moderator, path, limit=1)
+    long_page_count = count_queries(client, moderator, path, limit=MEMBER_COUNT)
 
-    assert count_queries(limit=MEMBER_COUNT) == count_queries(limit=1) > 0
+    assert long_page_count == short_page_count > 0

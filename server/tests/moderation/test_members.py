@@ -3,8 +3,8 @@ import pytest
 from teeyori.models.profiles import Visibility
 from teeyori.models.users import UserStatus
 from tests.support.media import save_profile
-from tests.support.responses import get_error
-from tests.support.safety import delete_account, fetch_items, fetch_json
+from tests.support.responses import fetch_items, fetch_json, get_error
+from tests.support.safety import delete_account
 
 SEARCH_PATH = "/moderation/members"
 

@@ -5,12 +5,10 @@ from tests.support.candidates import get_candidate_ids
 from tests.support.feed import fetch_posts
 from tests.support.matches import create_match
 from tests.support.media import publish_post
-from tests.support.responses import get_error
+from tests.support.responses import fetch_items, fetch_json, get_error
 from tests.support.safety import (
     create_report,
     delete_account,
-    fetch_items,
-    fetch_json,
     fetch_reports,
     resolve_report,
     suspend_member,

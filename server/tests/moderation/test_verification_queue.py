@@ -5,8 +5,8 @@ import pytest
 
 from teeyori.models.profiles import VerificationState
 from tests.support.media import submit_verification
-from tests.support.responses import get_error
-from tests.support.safety import fetch_items, fetch_json, resolve_report
+from tests.support.responses import fetch_items, fetch_json, get_error
+from tests.support.safety import resolve_report
 from tests.support.waiting import run_simultaneously
 
 QUEUE_PATH = "/moderation/verifications"
@@ -57,6 +57,11 @@ def test_approval_verifies_the_member(client, moderator, applicant, queue_item):
     approve_request(client, moderator, queue_item["id"])
 
     assert fetch_json(client, applicant, "/me/verification")["state"] == "approved"
+
+
+def test_approval_removes_the_item_from_the_queue(client, moderator, queue_item):
+    approve_request(client, moderator, queue_item["id"])
+
     assert fetch_items(client, moderator, QUEUE_PATH) == []
 
 

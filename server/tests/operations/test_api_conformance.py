@@ -10,8 +10,9 @@ from teeyori.models.profiles import VerificationState
 from tests.support.likes import send_like
 from tests.support.matches import create_match, send_message
 from tests.support.media import publish_post, submit_verification, upload_image
+from tests.support.responses import fetch_items
 from tests.support.rounds import ROUND_DAY, create_accepted_round, create_proposed_round
-from tests.support.safety import block_member, create_report, fetch_items
+from tests.support.safety import block_member, create_report
 
 CONFIG = {
     "seed": 1,
@@ -33,16 +34,6 @@ CHECKS = [
 schema = schemathesis.openapi.from_path(
     Path(__file__).parents[2] / "openapi.json", config=schemathesis.Config.from_dict(CONFIG)
 )
-
-
-@pytest.fixture
-def member(create_member):
-    return create_member()
-
-
-@pytest.fixture
-def moderator(create_moderator):
-    return create_moderator()
 
 
 @pytest.fixture

@@ -16,7 +16,7 @@ from teeyori.models.profiles import Profile, VerificationState
 from tests.support.databases import requires_postgresql, requires_sqlite
 from tests.support.matches import create_match, get_match, send_message
 from tests.support.media import save_profile, submit_verification
-from tests.support.safety import fetch_items, fetch_json
+from tests.support.responses import fetch_items, fetch_json
 from tests.support.settings import build_settings
 from tests.support.waiting import wait_until
 

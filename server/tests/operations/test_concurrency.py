@@ -19,12 +19,6 @@ SIGN_IN_COUNT = 50
 
 
 @pytest.fixture
-def settings(settings):
-    """A long timeout, so that the result does not depend on the machine's speed."""
-    return settings.model_copy(update={"database_timeout_seconds": 60})
-
-
-@pytest.fixture
 def client(server_url):
     with httpx2.Client(base_url=server_url, timeout=TIMEOUT_SECONDS) as client:
         yield client

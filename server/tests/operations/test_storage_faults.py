@@ -19,16 +19,6 @@ def settings(settings):
     return settings.model_copy(update={"database_timeout_seconds": 0.05})
 
 
-@pytest.fixture
-def sender(create_member):
-    return create_member()
-
-
-@pytest.fixture
-def recipient(create_member):
-    return create_member()
-
-
 def test_locked_database_refuses_a_like_and_stores_nothing(client, database, sender, recipient):
     with database.begin_write() as session:
         session.get(User, recipient.id, with_for_update=True)

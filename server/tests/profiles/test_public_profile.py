@@ -13,11 +13,6 @@ from tests.support.fakes import NOW, TODAY
 
 
 @pytest.fixture
-def viewer(create_member):
-    return create_member()
-
-
-@pytest.fixture
 def fetch_profile(client, viewer):
     return lambda member: client.get(f"/profiles/{member.id}", headers=viewer.headers).json()
 

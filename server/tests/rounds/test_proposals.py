@@ -4,8 +4,9 @@ from functools import partial
 import pytest
 
 from teeyori.models.profiles import Gender, VerificationState
+from tests.support.accounts import set_verification
 from tests.support.fakes import TODAY
-from tests.support.matches import close_match, create_match, get_match, set_verification
+from tests.support.matches import close_match, create_match, get_match
 from tests.support.responses import get_error
 from tests.support.rounds import ROUND_DAY, create_proposed_round, get_round, propose_round
 from tests.support.waiting import run_simultaneously

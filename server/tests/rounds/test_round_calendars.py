@@ -4,8 +4,10 @@ from sqlalchemy import select
 
 from teeyori.features.rounds.jobs import purge_past_cleared_availability
 from teeyori.models.rounds import ClearedAvailability
+from tests.support.availability import mark_day
 from tests.support.fakes import TODAY
 from tests.support.matches import block_partner
+from tests.support.responses import fetch_items
 from tests.support.rounds import (
     ROUND_DAY,
     change_round,
@@ -15,17 +17,15 @@ from tests.support.rounds import (
 
 
 def set_slot(client, member, slot, day=ROUND_DAY):
-    response = client.put(f"/me/availability/{day}", json={"slot": slot}, headers=member.headers)
-    response.raise_for_status()
+    mark_day(client, member, day, slot).raise_for_status()
 
 
 def list_slots(client, member):
-    days = client.get("/me/availability", headers=member.headers).json()["items"]
-    return [day["slot"] for day in days]
+    return [day["slot"] for day in fetch_items(client, member, "/me/availability")]
 
 
 def list_rounds(client, member):
-    return client.get("/rounds", headers=member.headers).json()["items"]
+    return fetch_items(client, member, "/rounds")
 
 
 def test_accepted_round_is_listed_for_both_members_with_the_partner(client, proposer, invitee):

@@ -2,11 +2,6 @@ import pytest
 
 
 @pytest.fixture
-def moderator(create_moderator):
-    return create_moderator()
-
-
-@pytest.fixture
 def member(create_member):
     return create_member(nickname="Misaki")
 

@@ -5,9 +5,9 @@ import pytest
 from tests.support.likes import get_like_list_ids, send_like
 from tests.support.matches import create_match, get_match
 from tests.support.media import publish_post
-from tests.support.responses import get_error
+from tests.support.responses import fetch_items, fetch_json, get_error
 from tests.support.rounds import create_accepted_round, get_round
-from tests.support.safety import block_member, delete_account, fetch_items, fetch_json
+from tests.support.safety import block_member, delete_account
 
 
 def unblock_member(client, blocker, member):

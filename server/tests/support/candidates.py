@@ -1,6 +1,8 @@
 from uuid import UUID
 
+from tests.support.responses import fetch_items
+
 
 def get_candidate_ids(client, viewer, **parameters):
-    response = client.get("/candidates", params=parameters, headers=viewer.headers)
-    return [UUID(item["userId"]) for item in response.raise_for_status().json()["items"]]
+    candidates = fetch_items(client, viewer, "/candidates", **parameters)
+    return [UUID(candidate["userId"]) for candidate in candidates]

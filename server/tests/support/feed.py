@@ -1,6 +1,5 @@
-def fetch_feed(client, viewer, **parameters):
-    return client.get("/posts", params=parameters, headers=viewer.headers).raise_for_status().json()
+from tests.support.responses import fetch_items
 
 
 def fetch_posts(client, viewer, **parameters):
-    return fetch_feed(client, viewer, **parameters)["items"]
+    return fetch_items(client, viewer, "/posts", **parameters)

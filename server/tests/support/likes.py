@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from tests.support.responses import fetch_items, fetch_json
+
 
 def send_like(client, sender, recipient):
     return client.put(f"/likes/{recipient.id}", headers=sender.headers)
@@ -14,9 +16,9 @@ def undo_skip(client, viewer, member):
 
 
 def get_like_list_ids(client, viewer, direction):
-    response = client.get("/likes", params={"direction": direction}, headers=viewer.headers)
-    return [UUID(item["userId"]) for item in response.raise_for_status().json()["items"]]
+    profiles = fetch_items(client, viewer, "/likes", direction=direction)
+    return [UUID(profile["userId"]) for profile in profiles]
 
 
 def get_like_summary(client, viewer):
-    return client.get("/likes/summary", headers=viewer.headers).raise_for_status().json()
+    return fetch_json(client, viewer, "/likes/summary")

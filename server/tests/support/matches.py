@@ -1,17 +1,11 @@
-"""Factories for matches, messages and subscriptions."""
+"""Creates and reads matches and messages."""
 
-from datetime import timedelta
 from uuid import uuid4
-
-from sqlalchemy import update
 
 from teeyori.features.chat.sockets import acknowledge_send
 from teeyori.features.matches import service
-from teeyori.models.profiles import Profile
-from teeyori.models.safety import Block
-from teeyori.models.subscriptions import Plan, Subscription, SubscriptionState
-from teeyori.models.users import User
-from tests.support.fakes import NOW
+from tests.support.responses import fetch_items, fetch_json
+from tests.support.safety import insert_block
 
 
 def create_match(member, partner):
@@ -28,19 +22,8 @@ def close_match(member, partner):
 
 
 def block_partner(member, partner):
-    with member.context.database.begin_write() as session:
-        session.add(Block(blocker_id=member.id, blocked_id=partner.id, created_at=NOW))
+    insert_block(member, partner)
     close_match(member, partner)
-
-
-def set_status(member, status):
-    with member.context.database.begin_write() as session:
-        session.execute(update(User).filter_by(id=member.id).values(status=status))
-
-
-def set_verification(member, state):
-    with member.context.database.begin_write() as session:
-        session.execute(update(Profile).filter_by(user_id=member.id).values(verification=state))
 
 
 def build_send_payload(match_id, body="Tee time Saturday?", client_id=None):
@@ -53,23 +36,9 @@ def send_message(sender, match_id, body="Tee time Saturday?", client_id=None):
     return acknowledge_send(sender.context, sender.access_token, payload).model_dump(mode="json")
 
 
-def build_subscription(**columns):
-    defaults = {
-        "provider_sub_id": "subscription-1",
-        "plan": Plan.MONTH1,
-        "state": SubscriptionState.ACTIVE,
-        "current_period_end": NOW + timedelta(days=30),
-        "last_event_at": NOW,
-    }
-    return Subscription(**defaults | columns)
-
-
 def get_match(client, member, match_id):
-    return client.get(f"/matches/{match_id}", headers=member.headers).raise_for_status().json()
+    return fetch_json(client, member, f"/matches/{match_id}")
 
 
 def list_messages(client, member, match_id, **parameters):
-    response = client.get(
-        f"/matches/{match_id}/messages", params=parameters, headers=member.headers
-    )
-    return response.json()["items"]
+    return fetch_items(client, member, f"/matches/{match_id}/messages", **parameters)

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from tests.support.fakes import TODAY
 from tests.support.matches import create_match
+from tests.support.responses import fetch_json
 
 ROUND_DAY = TODAY + timedelta(days=3)
 
@@ -16,7 +17,7 @@ def change_round(client, member, round_id, action, body=None):
 
 
 def get_round(client, member, round_id):
-    return client.get(f"/rounds/{round_id}", headers=member.headers).raise_for_status().json()
+    return fetch_json(client, member, f"/rounds/{round_id}")
 
 
 def create_proposed_round(client, proposer, invitee, **fields):

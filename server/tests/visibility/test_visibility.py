@@ -1,14 +1,14 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import update
 
 from teeyori.features.matches.service import create_match
 from teeyori.models.likes import Like
 from teeyori.models.profiles import VerificationState, Visibility
-from teeyori.models.safety import Block
-from teeyori.models.users import User, UserStatus
+from teeyori.models.users import UserStatus
+from tests.support.accounts import set_status
 from tests.support.fakes import NOW
+from tests.support.safety import insert_block
 
 
 @pytest.fixture
@@ -71,10 +71,10 @@ def test_paused_member_is_visible_to_a_match(database, create_member, can_see):
     assert can_see(viewer, member)
 
 
-def test_block_hides_both_members_from_each_other(create_member, insert_rows, can_see):
+def test_block_hides_both_members_from_each_other(create_member, can_see):
     blocker, blocked = create_member(), create_member()
 
-    insert_rows(Block(blocker_id=blocker.id, blocked_id=blocked.id, created_at=NOW))
+    insert_block(blocker, blocked)
 
     assert not can_see(blocker, blocked)
     assert not can_see(blocked, blocker)
@@ -84,15 +84,15 @@ def test_block_overrides_a_like(create_member, insert_rows, can_see):
     blocker, blocked = create_member(), create_member()
     insert_rows(Like(from_id=blocker.id, to_id=blocked.id, created_at=NOW))
 
-    insert_rows(Block(blocker_id=blocker.id, blocked_id=blocked.id, created_at=NOW))
+    insert_block(blocker, blocked)
 
     assert not can_see(blocked, blocker)
 
 
-def test_block_does_not_affect_other_viewers(create_member, insert_rows, can_see):
+def test_block_does_not_affect_other_viewers(create_member, can_see):
     blocker, blocked = create_member(), create_member()
 
-    insert_rows(Block(blocker_id=blocker.id, blocked_id=blocked.id, created_at=NOW))
+    insert_block(blocker, blocked)
 
     assert can_see(create_member(), blocked)
 
@@ -106,12 +106,11 @@ def test_block_does_not_affect_other_viewers(create_member, insert_rows, can_see
     ],
 )
 def test_visibility_follows_the_account_status(
-    database, create_member, can_see, old_status, new_status, expected
+    create_member, can_see, old_status, new_status, expected
 ):
     member = create_member(status=old_status)
 
-    with database.begin_write() as session:
-        session.execute(update(User).filter_by(id=member.id).values(status=new_status))
+    set_status(member, new_status)
 
     assert can_see(create_member(), member) is expected
 
