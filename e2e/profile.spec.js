@@ -34,7 +34,7 @@ test('a new member signs up, creates a profile and is verified', async ({
   const profileResponse = page.waitForResponse('**/me/profile');
   await page.getByRole('button', { name: 'Create my profile' }).click();
 
-  await openFromProfileTab(page, t, 'Verify my identity');
+  await openFromProfileTab(page, t, 'Verify my ID');
   await addLibraryPhotos(page, t, 'Add your ID', getImagePath('document-woman'));
   await addLibraryPhotos(page, t, 'Add a selfie', getImagePath('selfie-woman'));
   await page.getByRole('button', { name: 'Submit for review' }).click();

@@ -34,7 +34,7 @@ test('leads an unverified member from the compose button to Verification', async
   });
 
   await pressButton(user, 'Post');
-  await pressButton(user, 'Verify my identity');
+  await pressButton(user, 'Verify my ID');
 
   expect(getCurrentRoute()).toEqual({ name: ROUTES.VERIFICATION });
 });

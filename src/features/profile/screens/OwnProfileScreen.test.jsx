@@ -21,7 +21,7 @@ test.each([
   ['Settings', ROUTES.ACCOUNT_SETTINGS],
   ['Edit profile', ROUTES.PROFILE_EDITOR],
   ['See my profile as others do', ROUTES.PROFILE_DETAIL],
-  ['Verify my identity', ROUTES.VERIFICATION],
+  ['Verify my ID', ROUTES.VERIFICATION],
   [/^Days I can play/, ROUTES.CALENDAR],
   [/^Identity/, ROUTES.VERIFICATION],
   [/^Premium/, ROUTES.PLANS],

@@ -92,7 +92,7 @@ function ProfileContent({ profile, navigation, onReport, onBlock }) {
             onPress={onReport}
           />
           <ListRow
-            icon="account-cancel-outline"
+            icon="cancel"
             tone="danger"
             title={t('blockMember', { nickname })}
             onPress={onBlock}
