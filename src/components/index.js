@@ -35,6 +35,7 @@ export { Header, LargeHeader } from './layout/Header';
 export { PageIntro } from './layout/PageIntro';
 export { Screen } from './layout/Screen';
 export { SectionTitle } from './layout/SectionTitle';
+export { useIsCompactLayout } from './layout/useIsCompactLayout';
 export { GolfStatistics } from './members/GolfStatistics';
 export { MemberName } from './members/MemberName';
 export { VerifiedBadge } from './members/VerifiedBadge';

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Text } from '../basics/Text';
+import { useIsCompactLayout } from '../layout/useIsCompactLayout';
 
 export function GolfStatistics({ profile }) {
   const { t } = useTranslation('golf');
   const styles = useStyles();
+  const valueVariant = useIsCompactLayout() ? 'label' : 'heading';
   const statistics = [
     { label: t('statistics.level'), value: t(`skillLevels.${profile.skillLevel}`) },
     { label: t('statistics.averageScore'), value: profile.averageScore ?? t('statistics.noScore') },
@@ -20,7 +22,9 @@ export function GolfStatistics({ profile }) {
     <View style={styles.strip}>
       {statistics.map(({ label, value }) => (
         <View key={label} accessible style={styles.statistic}>
-          <Text variant="heading">{value}</Text>
+          <Text variant={valueVariant} weight="bold">
+            {value}
+          </Text>
           <Text variant="caption" color="textMuted">
             {label}
           </Text>

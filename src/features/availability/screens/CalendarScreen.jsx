@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Header, QueryState, Screen, Text, useRefreshControl } from '../../../components';
+import {
+  Button,
+  Header,
+  QueryState,
+  Screen,
+  Text,
+  useRefreshControl,
+  useIsCompactLayout,
+} from '../../../components';
 import { ROUTES } from '../../../routes/names';
 import { getToday } from '../../../utils/days';
 import { getSearchableDays } from '../../candidates/filters';
@@ -24,6 +32,11 @@ export function CalendarScreen({ navigation }) {
   const refreshControl = useRefreshControl(() =>
     Promise.all([availabilityQuery.refetch(), roundsQuery.refetch()]),
   );
+  // In a short window, a footer would cover the slot selector.
+  const isCompact = useIsCompactLayout();
+  const searchButton = availabilityQuery.data && (
+    <PartnerSearchButton availability={availability} navigation={navigation} />
+  );
 
   function openConversation() {
     setSelectedRoundId(null);
@@ -35,11 +48,7 @@ export function CalendarScreen({ navigation }) {
       isScrollable
       refreshControl={refreshControl}
       header={<Header title={t('title')} onBack={() => navigation.goBack()} />}
-      footer={
-        availabilityQuery.data && (
-          <PartnerSearchButton availability={availability} navigation={navigation} />
-        )
-      }
+      footer={!isCompact && searchButton}
     >
       <QueryState query={availabilityQuery} skeleton={<CalendarSkeleton />}>
         {() => (
@@ -53,6 +62,7 @@ export function CalendarScreen({ navigation }) {
           </>
         )}
       </QueryState>
+      {isCompact && searchButton}
       {selectedRound && (
         <RoundDetailSheet
           round={selectedRound}

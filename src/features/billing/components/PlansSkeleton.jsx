@@ -1,16 +1,17 @@
 import { StyleSheet } from 'react-native';
 
-import { Skeleton, SkeletonGroup } from '../../../components';
+import { Skeleton, SkeletonGroup, useIsCompactLayout } from '../../../components';
 import { radii, spacing } from '../../../theme';
 import { MONTH_COUNTS } from '../offers';
 import { useHeroHeight } from './PremiumHero';
 
 export function PlansSkeleton() {
   const heroHeight = useHeroHeight();
+  const isCompact = useIsCompactLayout();
 
   return (
     <SkeletonGroup style={styles.content}>
-      <Skeleton height={heroHeight} radius={radii.photo} />
+      {!isCompact && <Skeleton height={heroHeight} radius={radii.photo} />}
       <Skeleton width="68%" height={20} />
       <Skeleton width="56%" height={20} />
       <Skeleton width="78%" height={20} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../components';
+import { Notice, useIsCompactLayout } from '../../../components';
 import { formatDay } from '../../../i18n';
 import { getJapanDay } from '../../../utils/days';
 import { getCurrentPlan, getDisplayState } from '../subscription';
@@ -8,17 +8,18 @@ import { CurrentPlanCard } from './CurrentPlanCard';
 import { PremiumBenefits } from './PremiumBenefits';
 import { PremiumHero } from './PremiumHero';
 
-/** What precedes the plans. The verification notice replaces the hero, so that they stay visible. */
+/** What precedes the plans. The hero appears only where it leaves them visible. */
 export function SubscriptionOverview({ subscription, verification, onOpenVerification }) {
   const { t } = useTranslation('billing');
   const state = getDisplayState(subscription);
   const hasPlan = getCurrentPlan(subscription) !== null;
   const isVerified = verification === 'approved';
+  const isCompact = useIsCompactLayout();
   const verificationKey = verification === 'pending' ? 'inReview' : 'required';
 
   return (
     <>
-      {isVerified && !hasPlan && <PremiumHero title={t('headline')} />}
+      {isVerified && !hasPlan && !isCompact && <PremiumHero title={t('headline')} />}
       {!isVerified && (
         <Notice
           tone="warning"

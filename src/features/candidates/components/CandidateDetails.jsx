@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Gradient, MemberName, Tag, Text } from '../../../components';
+import { Gradient, MemberName, Tag, Text, useIsCompactLayout } from '../../../components';
 import { formatDetails } from '../../../i18n';
 import { spacing } from '../../../theme';
-import { useIsCompactLayout } from '../useIsCompactLayout';
 
 // The card does not scroll. Profile Detail shows the same facts at the full text size.
 const MAX_TEXT_SCALE = 1.4;

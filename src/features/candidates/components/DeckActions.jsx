@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionButton, IconButton } from '../../../components';
+import { ActionButton, IconButton, useIsCompactLayout } from '../../../components';
 import { createThemedStyles, radii, spacing } from '../../../theme';
-import { useIsCompactLayout } from '../useIsCompactLayout';
 
 export function DeckActions({ onAction, onUndo, onOpenProfile }) {
   const { t } = useTranslation('candidates');

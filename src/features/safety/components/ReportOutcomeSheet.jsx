@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Icon, Sheet, Text } from '../../../components';
+import { Button, Icon, Sheet, Text, useIsCompactLayout } from '../../../components';
 import { createThemedStyles, radii, spacing, tones, useTheme } from '../../../theme';
 import { useBlockMember } from '../queries';
 import { BlockEffects } from './BlockEffects';
@@ -16,6 +16,7 @@ export function ReportOutcomeSheet({ outcome, target, onClose, onBlocked }) {
   const { t } = useTranslation('safety');
   const { colors } = useTheme();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const block = useBlockMember({ onClose, onBlocked });
   const { icon, tone } = OUTCOMES[outcome];
   const { nickname } = target;
@@ -29,9 +30,11 @@ export function ReportOutcomeSheet({ outcome, target, onClose, onBlocked }) {
       footer={<Button variant="tinted" label={t('common:actions.done')} onPress={onClose} />}
     >
       <View style={styles.summary}>
-        <View style={[styles.badge, { backgroundColor: colors[tones[tone].background] }]}>
-          <Icon name={icon} size={32} color={tones[tone].foreground} />
-        </View>
+        {!isCompact && (
+          <View style={[styles.badge, { backgroundColor: colors[tones[tone].background] }]}>
+            <Icon name={icon} size={32} color={tones[tone].foreground} />
+          </View>
+        )}
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
