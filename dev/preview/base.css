@@ -18,6 +18,19 @@
   src: url('../../src/assets/fonts/Figtree-Bold.ttf');
 }
 
+/* Figtree has no Japanese glyphs, and the browser's own fallback is always of regular weight. */
+@font-face {
+  font-family: Figtree-SemiBold;
+  src: local('HiraginoSans-W6'), local('Yu Gothic Bold'), local('Noto Sans CJK JP Bold');
+  unicode-range: U+3000-9FFF, U+FF00-FFEF;
+}
+
+@font-face {
+  font-family: Figtree-Bold;
+  src: local('HiraginoSans-W6'), local('Yu Gothic Bold'), local('Noto Sans CJK JP Bold');
+  unicode-range: U+3000-9FFF, U+FF00-FFEF;
+}
+
 @font-face {
   font-family: MaterialDesignIcons;
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');

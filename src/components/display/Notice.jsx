@@ -33,7 +33,7 @@ export function Notice({
       <Icon name={icon} color={foreground} />
       <View style={styles.texts}>
         {Boolean(title) && (
-          <Text variant="label" color={foreground}>
+          <Text variant="label" color={tone === 'neutral' ? 'text' : foreground}>
             {title}
           </Text>
         )}

@@ -3,10 +3,14 @@ import { View } from 'react-native';
 
 import { Avatar, Button, Icon, MemberName, Text, Touchable } from '../../../components';
 import { createThemedStyles, radii, spacing } from '../../../theme';
+import { getTextLength } from '../../../utils/text';
+
+const MAX_TITLE_NICKNAME_LENGTH = 10;
 
 export function OwnProfileSummary({ profile, onPreview, onEdit }) {
   const { t } = useTranslation('profile');
   const styles = useStyles();
+  const hasLongNickname = getTextLength(profile.nickname) > MAX_TITLE_NICKNAME_LENGTH;
 
   return (
     <View style={styles.summary}>
@@ -21,7 +25,7 @@ export function OwnProfileSummary({ profile, onPreview, onEdit }) {
           nickname={profile.nickname}
           age={profile.age}
           isVerified={profile.isVerified}
-          variant="title"
+          variant={hasLongNickname ? 'heading' : 'title'}
           numberOfLines={3}
         />
         <Text variant="small" color="textMuted">
