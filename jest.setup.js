@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import failOnConsole from 'jest-fail-on-console';
 
 // Each mock is the one that its library publishes.
@@ -14,6 +14,10 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The library's own cleanup runs after failOnConsole has restored the console, and yields to the
+// event loop first. A running animation would then print act() warnings.
+afterEach(cleanupAsync);
 
 // A call of console.error or console.warn fails the test, except for React's act() warning. Tests
 // use real timers, so that warning depends on whether a library's timer fires between two steps.
