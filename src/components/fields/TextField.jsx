@@ -23,7 +23,6 @@ export function TextField({
   multiline = false,
   isCompact = false,
   isPassword = false,
-  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -36,11 +35,6 @@ export function TextField({
     autoCapitalize: 'none',
     autoCorrect: false,
   };
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -61,7 +55,7 @@ export function TextField({
         aria-label={label}
         value={value}
         multiline={multiline}
-        onFocus={handleFocus}
+        onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={[styles.input, multiline && styles.multiline, isCompact && styles.compact]}
         {...passwordProps}

@@ -11,7 +11,7 @@ import { Screen } from './Screen';
 const FIELD_CLEARANCE = 56;
 
 /** A scrolling screen that keeps the focused field and `footer` above the keyboard. */
-export function FormScreen({ header, footer, scrollRef, contentStyle, children }) {
+export function FormScreen({ header, footer, scrollRef, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -22,7 +22,7 @@ export function FormScreen({ header, footer, scrollRef, contentStyle, children }
         ref={scrollRef}
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layoutStyles.scrollContent, contentStyle]}
+        contentContainerStyle={layoutStyles.scrollContent}
       >
         {children}
       </KeyboardAwareScrollView>
