@@ -1,5 +1,8 @@
 """Assembles and runs the server."""
 
+import gc
+import sys
+
 import socketio
 import uvicorn
 from fastapi import FastAPI
@@ -26,6 +29,8 @@ MAXIMUM_BODY_BYTES = 64 * 1024
 KEEP_ALIVE_SECONDS = 75
 # Without a limit, one stalled upload would prevent the exit.
 SHUTDOWN_TIMEOUT_SECONDS = 25
+# Each SQL statement releases the GIL, and by default a busy thread then keeps it for 5 ms.
+THREAD_SWITCH_INTERVAL_SECONDS = 0.0005
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
@@ -66,6 +71,9 @@ def run_server(app: FastAPI, host: str, port: int) -> None:
     Either signal lets the requests in progress finish. SIGTERM does not wait for a running job.
     """
     refresh_expired_calendars(app.state.context)
+    # A full collection would otherwise pause every thread to traverse the objects of startup.
+    gc.freeze()
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
     with run_scheduler(app.state.context, JOBS):
         uvicorn.run(
             # Outside the application's own middleware, which sends the 413 and 500 responses.

@@ -25,8 +25,8 @@ from teeyori.features.matches.schemas import MessageResponse
 
 logger = logging.getLogger(__name__)
 
-# Separate from the threads of HTTP requests, which uploads and sign-ins can all occupy.
-SEND_EXECUTOR = ThreadPoolExecutor(max_workers=4, thread_name_prefix="message-send")
+# SQLite has one writer at a time, so further threads would only compete for the GIL.
+THREAD_COUNTS_BY_DIALECT = {"sqlite": 1, "postgresql": 4}
 
 SERVER_FAILURE = (SendError.TEMPORARY_FAILURE, SendErrorReason.SERVER_ERROR)
 FAILURES_BY_ERROR_CODE = {
@@ -44,10 +44,14 @@ FAILURES_BY_ERROR_CODE = {
 
 
 def register_socket_handlers(socket_server: socketio.AsyncServer, context: Context) -> None:
+    thread_count = THREAD_COUNTS_BY_DIALECT[context.database.engine.dialect.name]
+    # Separate from the worker threads, which HTTP requests can all occupy.
+    executor = ThreadPoolExecutor(thread_count, thread_name_prefix="message-send")
+
     async def handle_send(socket_id: str, payload: object = None, *_: object) -> dict[str, Any]:
         access_token = await get_socket_token(socket_server, socket_id)
         acknowledgement = await asyncio.get_running_loop().run_in_executor(
-            SEND_EXECUTOR, acknowledge_send, context, access_token, payload
+            executor, acknowledge_send, context, access_token, payload
         )
         return acknowledgement.model_dump(mode="json")
 
