@@ -4,6 +4,7 @@ import {
   failRoute,
   getImagePath,
   goOffline,
+  goOnline,
   holdRoute,
   openTab,
   test,
@@ -31,7 +32,7 @@ test('posts and composing', { tag: '@main' }, async ({ accounts, openApp, t }) =
   releaseUploads();
   await captionField.fill('あ'.repeat(301));
   await getPostButton(page, t).click();
-  await expect(page.getByText(t('feed:compose.captionTooLong', { limit: 300 }))).toBeVisible();
+  await expect(page.getByText(t('common:validation.tooLong', { max: 300 }))).toBeVisible();
   await captureScreen(page, 'compose-too-long');
 });
 
@@ -55,6 +56,15 @@ test('loading, error, empty and locked', async ({ createMember, openApp, t }) =>
   await getPostButton(page, t).click();
   await expect(page.getByRole('heading', { name: t('feed:verifyToPost.title') })).toBeVisible();
   await captureScreen(page, 'locked');
+});
+
+test('locked during the ID review', async ({ accounts, openApp, t }) => {
+  const page = await openApp(await accounts.signInTestLogin('Hina'));
+  await openTab(page, t, 'feed');
+  await expect(page.getByRole('article').first()).toBeVisible();
+  await getPostButton(page, t).click();
+  await expect(page.getByText(t('feed:verifyToPost.pending.message'))).toBeInViewport();
+  await captureScreen(page, 'locked-in-review');
 });
 
 test('removed post with the longest text', async ({ createMember, moderator, openApp, t }) => {
@@ -86,11 +96,17 @@ test('removed post with the longest text', async ({ createMember, moderator, ope
 
 test('offline', async ({ accounts, openApp, t }) => {
   const page = await openApp(await accounts.signInTestLogin('Misaki'));
-  await openTab(page, t, 'feed');
-  await expect(page.getByRole('article').first()).toBeVisible();
-
+  await expect(page.getByRole('tablist')).toBeVisible();
   await goOffline(page);
+  await openTab(page, t, 'feed');
+  await expect(
+    page.getByRole('heading', { name: t('common:errorState.offlineTitle') }),
+  ).toBeVisible();
+  await captureScreen(page, 'offline-uncached');
 
+  await goOnline(page);
+  await expect(page.getByRole('article').first()).toBeVisible();
+  await goOffline(page);
   await expect(page.getByText(t('common:offline'), { exact: true })).toBeVisible();
   await captureScreen(page, 'offline');
 });

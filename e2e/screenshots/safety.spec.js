@@ -46,7 +46,7 @@ test('longest text', { tag: '@main' }, async ({ createMember, openApp, t }) => {
   await openReportSheet(page, t, partner);
   await page.getByRole('textbox').fill('He keeps asking me to invest. '.repeat(11));
   await pressSheetButton(page, t('safety:report.reasons.other'));
-  await expect(page.getByText(t('safety:report.noteTooLong', { max: 300 }))).toBeInViewport();
+  await expect(page.getByText(t('common:validation.tooLong', { max: 300 }))).toBeInViewport();
   await captureScreen(page, 'report-too-long');
 
   await page.keyboard.press('Escape');

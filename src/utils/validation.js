@@ -12,7 +12,7 @@ export function buildMessage(key, values) {
 }
 
 /** Builds a field that trims its text, which must then have `min` to `max` characters. */
-export function buildTextField({ min = 0, max }, messageKey) {
+export function buildTextField({ min = 0, max }, messageKey = 'common:validation.tooLong') {
   return string()
     .transform(trimText)
     .test('length', buildMessage(messageKey, { min, max }), (text) => {

@@ -26,7 +26,7 @@ const newPasswordField = string()
   )
   .test(
     'max',
-    buildMessage('auth:validation.passwordTooLong', PASSWORD_LENGTH),
+    buildMessage('common:validation.tooLong', PASSWORD_LENGTH),
     (password) => getPasswordLength(password) <= PASSWORD_LENGTH.max,
   );
 

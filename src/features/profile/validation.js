@@ -38,7 +38,7 @@ export const profileRequestSchema = object({
     buildMessage('profile:validation.numberRange', YEARS_PLAYING_RANGE),
   ),
   purposes: array().min(1, buildMessage('profile:validation.purposes')),
-  bio: buildTextField(BIO_LENGTH, 'profile:validation.bio'),
+  bio: buildTextField(BIO_LENGTH),
   photoKeys: array()
     .min(1, buildMessage('profile:validation.photos'))
     .test('uploaded', buildMessage('profile:validation.failedUploads'), (keys) =>

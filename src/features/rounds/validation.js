@@ -8,7 +8,7 @@ export const COST_SPLITS = ['each_pays_own', 'proposer_pays', 'undecided'];
 
 const MAX_LOCATION_LENGTH = 60;
 
-const locationField = buildTextField({ max: MAX_LOCATION_LENGTH }, 'rounds:validation.tooLong');
+const locationField = buildTextField({ max: MAX_LOCATION_LENGTH });
 
 export const invitationSchema = object({
   day: string().default('').required(buildMessage('rounds:validation.day')),

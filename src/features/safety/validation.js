@@ -6,5 +6,5 @@ export const MAX_NOTE_LENGTH = 300;
 
 export const reportSchema = object({
   reason: string().required(),
-  note: buildTextField({ max: MAX_NOTE_LENGTH }, 'safety:report.noteTooLong'),
+  note: buildTextField({ max: MAX_NOTE_LENGTH }),
 });
