@@ -80,3 +80,15 @@ test('a purchase while billing is unreachable shows an error and changes nothing
   await expect(page.getByText('The store can’t be reached right now.')).toBeVisible();
   expect(await man.api.get('/me/subscription')).toMatchObject({ state: null });
 });
+
+test('a pressed plan stays in view on a small screen', async ({ createMember, openApp, t }) => {
+  const subscriber = await createMember({ gender: 'man', hasPremium: true });
+  const page = await openApp(subscriber, { screenSize: 'small' });
+  await openFromProfileTab(page, t, 'Premium');
+  const lastPlan = page.getByRole('radio', { name: '12 months' });
+
+  await lastPlan.click();
+
+  await expect(page.getByRole('button', { name: 'Switch for ¥20,400' })).toBeInViewport();
+  await expect(lastPlan).toBeInViewport({ ratio: 1 });
+});

@@ -12,6 +12,7 @@ export function Screen({
   footer,
   edges = DEFAULT_EDGES,
   isScrollable = false,
+  scrollRef,
   refreshControl,
   contentStyle,
   children,
@@ -30,6 +31,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <ScrollView
+          ref={scrollRef}
           refreshControl={refreshControl}
           contentContainerStyle={[layoutStyles.scrollContent, contentStyle]}
         >

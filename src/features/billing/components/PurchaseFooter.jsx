@@ -7,7 +7,7 @@ import { spacing } from '../../../theme';
 import { MONTH_COUNTS } from '../offers';
 
 /** `purchase` is the result of `usePurchase`. */
-export function PurchaseFooter({ offer, isPlanChange, purchase }) {
+export function PurchaseFooter({ offer, isPlanChange, purchase, onLayout }) {
   const { t } = useTranslation('billing');
   const keyPrefix = isPlanChange ? 'planChange' : 'purchase';
 
@@ -21,7 +21,7 @@ export function PurchaseFooter({ offer, isPlanChange, purchase }) {
     );
   }
   return (
-    <View style={styles.footer}>
+    <View onLayout={onLayout} style={styles.footer}>
       <Button
         label={t(`${keyPrefix}.action`, { price: formatPrice(offer.price, offer.currency) })}
         isLoading={purchase.isPending}

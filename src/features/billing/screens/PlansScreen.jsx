@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../../api/useCurrentUser';
@@ -39,6 +39,7 @@ export function PlansScreen({ navigation }) {
   const offersQuery = usePlanOffers();
   const purchase = usePurchase();
   const [pressedPlan, setPressedPlan] = useState(null);
+  const scrollRef = useRef(null);
   const refreshControl = useRefreshControl(() =>
     Promise.all([subscriptionQuery.refetch(), offersQuery.refetch()]),
   );
@@ -59,6 +60,13 @@ export function PlansScreen({ navigation }) {
   const canPurchase = offersQuery.isSuccess && selectedPlan !== currentPlan;
   const offer = canPurchase && offersQuery.data.find(({ plan }) => plan === selectedPlan);
 
+  // For a plan change, the footer appears over the plan that was just pressed.
+  function revealPlans() {
+    if (currentPlan !== null) {
+      scrollRef.current.scrollToEnd();
+    }
+  }
+
   function leaveScreen() {
     purchase.reset();
     if (profile.isVerified) {
@@ -71,11 +79,17 @@ export function PlansScreen({ navigation }) {
   return (
     <Screen
       isScrollable
+      scrollRef={scrollRef}
       header={header}
       refreshControl={refreshControl}
       footer={
         offer && (
-          <PurchaseFooter offer={offer} isPlanChange={currentPlan !== null} purchase={purchase} />
+          <PurchaseFooter
+            offer={offer}
+            isPlanChange={currentPlan !== null}
+            purchase={purchase}
+            onLayout={revealPlans}
+          />
         )
       }
     >
