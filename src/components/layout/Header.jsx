@@ -59,7 +59,7 @@ export function LargeHeader({ title, right }) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: sizes.headerButton + 2 * spacing.sm,
+    minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -18,7 +18,10 @@ const toastConfig = {
   message: ({ isVisible, hide, props }) => isVisible && <ToastMessage {...props} onHide={hide} />,
 };
 
-/** Shows the toasts of `showToast`. Render it once, after `SheetHost`. */
+/**
+ * Shows the toasts of `showToast` under the header, whose buttons stay usable. Render it once,
+ * after `SheetHost`.
+ */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -28,7 +31,7 @@ export function ToastHost() {
     <Toast
       type="message"
       config={toastConfig}
-      topOffset={insets.top + barHeight + spacing.sm}
+      topOffset={insets.top + barHeight + sizes.header + spacing.xs}
       animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
     />
   );

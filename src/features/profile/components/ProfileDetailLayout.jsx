@@ -8,7 +8,6 @@ import { Gradient, Header, PhotoCarousel, Screen } from '../../../components';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
 
 const PHOTO_HEIGHT_RATIO = 0.54;
-const HEADER_HEIGHT = sizes.headerButton + 2 * spacing.sm;
 const ACTIONS_HEIGHT = 76;
 
 /**
@@ -28,7 +27,7 @@ export function ProfileDetailLayout({ title, photos, actions, headerRight, onBac
 
   function handleScroll({ nativeEvent }) {
     const actionsTop = photoHeight - radii.sheet - ACTIONS_HEIGHT / 2 - nativeEvent.contentOffset.y;
-    setIsPhotoVisible(actionsTop > insets.top + HEADER_HEIGHT);
+    setIsPhotoVisible(actionsTop > insets.top + sizes.header);
   }
 
   return (
