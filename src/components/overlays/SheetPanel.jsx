@@ -111,6 +111,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+    // In the dark theme, the scrim alone does not show where the sheet begins.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   fullHeight: { height: '88%' },
   indicator: { width: 40, height: 5, marginVertical: 10, backgroundColor: colors.border },
