@@ -4,6 +4,7 @@ import { images } from '../../assets/images';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Text } from '../basics/Text';
 import { Button } from '../buttons/Button';
+import { useIsCompactLayout } from '../layout/useIsCompactLayout';
 
 const MAX_IMAGE_SIZE = 190;
 const IMAGE_HEIGHT_RATIO = 0.22;
@@ -18,6 +19,7 @@ export function EmptyState({
 }) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const imageSize = Math.min(MAX_IMAGE_SIZE, Math.round(height * IMAGE_HEIGHT_RATIO));
 
   return (
@@ -28,11 +30,11 @@ export function EmptyState({
           style={{ width: imageSize, height: imageSize, borderRadius: imageSize / 2 }}
         />
       </View>
-      <Text role="heading" variant="subtitle" align="center">
+      <Text role="heading" variant={isCompact ? 'heading' : 'subtitle'} align="center">
         {title}
       </Text>
       {Boolean(message) && (
-        <Text color="textMuted" align="center">
+        <Text variant={isCompact ? 'small' : 'body'} color="textMuted" align="center">
           {message}
         </Text>
       )}

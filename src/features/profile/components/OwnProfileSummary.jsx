@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Button, Icon, MemberName, Text, Touchable } from '../../../components';
+import {
+  Avatar,
+  Button,
+  Icon,
+  MemberName,
+  Text,
+  Touchable,
+  useIsCompactLayout,
+} from '../../../components';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { getTextLength } from '../../../utils/text';
 
@@ -10,12 +18,13 @@ const MAX_TITLE_NICKNAME_LENGTH = 10;
 export function OwnProfileSummary({ profile, onPreview, onEdit }) {
   const { t } = useTranslation('profile');
   const styles = useStyles();
+  const avatarSize = useIsCompactLayout() ? 76 : 102;
   const hasLongNickname = getTextLength(profile.nickname) > MAX_TITLE_NICKNAME_LENGTH;
 
   return (
     <View style={styles.summary}>
       <Touchable aria-label={t('own.preview')} onPress={onPreview}>
-        <Avatar url={profile.photos[0].thumbnailUrl} size={102} hasRing />
+        <Avatar url={profile.photos[0].thumbnailUrl} size={avatarSize} hasRing />
         <View style={styles.previewBadge}>
           <Icon name="eye-outline" size={18} color="accent" />
         </View>

@@ -38,12 +38,12 @@ export function ReportOutcomeSheet({ outcome, target, onClose, onBlocked }) {
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
-        <Text color="textMuted" align="center">
+        <Text variant={isCompact ? 'small' : 'body'} color="textMuted" align="center">
           {t(`report.outcomes.${outcome}.message`, { nickname })}
         </Text>
       </View>
       <View style={styles.offer}>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="label" weight="bold">
           {t('report.blockOffer', { nickname })}
         </Text>
         <BlockEffects />
