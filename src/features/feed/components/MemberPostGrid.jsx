@@ -9,7 +9,6 @@ import {
   Skeleton,
   SkeletonGroup,
   Tag,
-  Text,
   Touchable,
 } from '../../../components';
 import { formatDetails, formatRelativeTime, getErrorMessage } from '../../../i18n';
@@ -18,8 +17,11 @@ import { usePosts } from '../queries';
 
 const MAX_TILE_COUNT = 6;
 
-/** The newest posts of `userId`. "See all" calls `onPostPress` without a post id. */
-export function MemberPostGrid({ userId, title, onPostPress }) {
+/**
+ * The newest posts of `userId`. "See all" calls `onPostPress` without a post id. With `onCompose`,
+ * an empty grid offers to write a post.
+ */
+export function MemberPostGrid({ userId, title, onPostPress, onCompose }) {
   const { t } = useTranslation('feed');
   const query = usePosts(userId);
   const hasMorePosts = query.data?.length > MAX_TILE_COUNT;
@@ -34,12 +36,12 @@ export function MemberPostGrid({ userId, title, onPostPress }) {
           )
         }
       />
-      <PostTiles query={query} onPostPress={onPostPress} />
+      <PostTiles query={query} onPostPress={onPostPress} onCompose={onCompose} />
     </View>
   );
 }
 
-function PostTiles({ query, onPostPress }) {
+function PostTiles({ query, onPostPress, onCompose }) {
   const { t } = useTranslation('feed');
   const posts = query.data;
 
@@ -61,7 +63,14 @@ function PostTiles({ query, onPostPress }) {
     );
   }
   if (posts.length === 0) {
-    return <Text color="textMuted">{t('empty.title')}</Text>;
+    return (
+      <Notice
+        icon="image-multiple-outline"
+        message={t('empty.title')}
+        actionLabel={t('empty.action')}
+        onAction={onCompose}
+      />
+    );
   }
   return (
     <View style={styles.grid}>

@@ -80,6 +80,7 @@ export function OwnProfileScreen({ navigation }) {
         userId={userId}
         title={t('own.posts')}
         onPostPress={(postId) => navigation.navigate(ROUTES.MEMBER_POSTS, { userId, postId })}
+        onCompose={profile.isVerified ? () => navigation.navigate(ROUTES.COMPOSE_POST) : undefined}
       />
     </Screen>
   );

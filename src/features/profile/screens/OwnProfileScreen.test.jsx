@@ -72,3 +72,11 @@ test('says that a paused profile is hidden', async () => {
 
   expect(screen.getByText('Your profile is paused')).toBeOnTheScreen();
 });
+
+test('a verified member without posts can write the first one', async () => {
+  const { user } = await renderProfileTab({ verification: 'approved' });
+
+  await pressButton(user, 'Write the first post');
+
+  expect(getCurrentRoute().name).toBe(ROUTES.COMPOSE_POST);
+});
