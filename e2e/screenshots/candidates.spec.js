@@ -28,6 +28,17 @@ test('deck and filters', { tag: '@main' }, async ({ accounts, openApp, t }) => {
   await page.getByRole('switch', { name: t('candidates:filters.freeOnMyDates') }).click();
   await captureScreen(page, 'filters');
 
+  await page.getByText(t('candidates:filters.verifiedOnlyDescription')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'filters-end');
+
+  await page.getByRole('button', { name: t('candidates:filters.region') }).click();
+  await expect(getButton(page, t('common:actions.done'))).toBeInViewport();
+  await captureScreen(page, 'prefectures');
+
+  await page.getByLabel(t('common:prefecturePicker.search')).fill('Augusta');
+  await captureScreen(page, 'prefectures-empty');
+  await pressButton(page, t('common:actions.done'));
+
   await pressButton(page, t('candidates:filters.apply'));
   await getButton(page, t('common:actions.like')).click({ trial: true });
   await captureScreen(page, 'deck');

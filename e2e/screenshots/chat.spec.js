@@ -1,4 +1,3 @@
-import { addToDay, getToday } from '../../src/utils/days';
 import {
   captureScreen,
   expect,
@@ -13,7 +12,6 @@ import {
   sendMessage,
   test,
 } from '../support';
-import { markDays } from '../support/calendar';
 import { openConversation, submitMessage } from '../support/chat';
 
 const LONGEST_MESSAGE = 'The back nine has water on five holes. '.repeat(26).slice(0, 1000);
@@ -49,11 +47,9 @@ test('list and conversation', { tag: '@main' }, async ({ accounts, openApp, t })
 
 test('match sheet', { tag: '@main' }, async ({ accounts, createMember, openApp, t }) => {
   const misaki = await accounts.signInTestLogin('Misaki');
-  const date = await createMember({ gender: 'man', purposes: ['serious_relationship'] });
   const friend = await createMember({ gender: 'man', nickname: LONGEST_NICKNAME });
-  const day = addToDay(getToday(), 6, 'day');
-  await markDays([misaki, date], [day]);
-  await likeEachOther(misaki, date);
+  const { items } = await misaki.api.get('/candidates');
+  await misaki.api.put(`/likes/${items.find(({ nickname }) => nickname === 'Jun').userId}`);
   await likeEachOther(misaki, friend);
   const page = await openApp(misaki);
   await expect(page.getByLabel(t('chat:matchSheet.photosWithHeart'))).toBeInViewport();
@@ -104,6 +100,24 @@ test('deleted partner', async ({ accounts, createMember, openApp, t }) => {
 
   await pressButton(page, t('common:actions.back'));
   await captureScreen(page, 'list-deleted-user');
+});
+
+test('suspended partner', async ({ accounts, moderator, openApp, t }) => {
+  const partner = await accounts.signInTestLogin('Sho');
+  await moderator.api.post(`/moderation/members/${partner.userId}/suspend`);
+  const page = await openApp(await accounts.signInTestLogin('Misaki'));
+  await openTab(page, t, 'matches');
+  const matchRow = page.getByRole('button', { name: 'Tee time Saturday?' });
+  await matchRow.click();
+  await expect(page.getByText(t('chat:restrictions.partner_unavailable.message'))).toBeVisible();
+  await expect(page.getByRole('article').first()).toBeVisible();
+  await captureScreen(page, 'partner-unavailable');
+
+  await pressButton(page, t('common:actions.back'));
+  await failRoute(page, 'GET /matches/*-*', { status: 404, code: 'match_not_found' });
+  await page.getByRole('button', { name: /^Naoki/ }).click();
+  await expect(page.getByText(t('chat:notFound.title'))).toBeVisible();
+  await captureScreen(page, 'conversation-not-found');
 });
 
 test('list states', async ({ createMember, openApp, t }) => {

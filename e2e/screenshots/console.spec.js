@@ -78,6 +78,11 @@ test('members and audit log', async ({ messages, moderator, openConsole }) => {
   await expect(page.getByRole('button', { name: messages['reinstate.action'] })).toBeEnabled();
   await captureScreen(page, 'members');
 
+  await page.getByRole('searchbox').fill('Nobody');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText(messages['searchResults.emptyTitle'])).toBeVisible();
+  await captureScreen(page, 'members-empty');
+
   await page.getByRole('link', { name: messages['navigation.audit'] }).click();
   await expect(page.getByRole('table')).toBeVisible();
   await captureScreen(page, 'audit-log');

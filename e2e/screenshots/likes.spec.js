@@ -1,4 +1,4 @@
-import { captureScreen, expect, failRoute, holdRoute, openTab, test } from '../support';
+import { captureScreen, expect, failRoute, goOffline, holdRoute, openTab, test } from '../support';
 
 test('received and sent', { tag: '@main' }, async ({ accounts, openApp, t }) => {
   const page = await openApp(await accounts.signInTestLogin('Kenta'));
@@ -9,6 +9,10 @@ test('received and sent', { tag: '@main' }, async ({ accounts, openApp, t }) => 
   await page.getByRole('tab', { name: t('likes:sent') }).click();
   await expect(page.getByRole('button', { name: /^Sakura/ })).toBeVisible();
   await captureScreen(page, 'sent');
+
+  await goOffline(page);
+  await expect(page.getByText(t('common:offline'), { exact: true })).toBeVisible();
+  await captureScreen(page, 'offline');
 });
 
 test('loading, error and empty', async ({ createMember, openApp, t }) => {
@@ -27,4 +31,8 @@ test('loading, error and empty', async ({ createMember, openApp, t }) => {
   await page.getByRole('button', { name: t('common:actions.retry') }).click();
   await expect(page.getByText(t('likes:empty.received.title'))).toBeVisible();
   await captureScreen(page, 'empty');
+
+  await page.getByRole('tab', { name: t('likes:sent') }).click();
+  await expect(page.getByText(t('likes:empty.sent.title'))).toBeVisible();
+  await captureScreen(page, 'sent-empty');
 });
