@@ -31,6 +31,8 @@ KEEP_ALIVE_SECONDS = 75
 SHUTDOWN_TIMEOUT_SECONDS = 25
 # Each SQL statement releases the GIL, and by default a busy thread then keeps it for 5 ms.
 THREAD_SWITCH_INTERVAL_SECONDS = 0.0005
+# At the default, full collections are frequent, and each traverses the objects of every socket.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
@@ -65,15 +67,21 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     return app
 
 
+def configure_interpreter() -> None:
+    """Shorten the pauses that the GIL and the garbage collector add to every message."""
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    # Excludes the objects created at startup from all collections.
+    gc.freeze()
+
+
 def run_server(app: FastAPI, host: str, port: int) -> None:
     """Serve `app` and run the scheduled jobs until SIGINT or SIGTERM.
 
     Either signal lets the requests in progress finish. SIGTERM does not wait for a running job.
     """
     refresh_expired_calendars(app.state.context)
-    # A full collection would otherwise pause every thread to traverse the objects of startup.
-    gc.freeze()
-    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
+    configure_interpreter()
     with run_scheduler(app.state.context, JOBS):
         uvicorn.run(
             # Outside the application's own middleware, which sends the 413 and 500 responses.

@@ -18,6 +18,9 @@ from teeyori.models.users import User
 
 logger = logging.getLogger(__name__)
 
+# Readers compete for the GIL at every row, so more of them finish later, not sooner.
+SQLITE_READER_COUNT = 2
+
 Columns = TypeVarTuple("Columns")
 
 
@@ -27,7 +30,9 @@ class Database:
         self.publisher = publisher
         self._write_engine = self.engine.execution_options(is_writer=True)
         self._statement_engine = self.engine.execution_options(is_single_statement=True)
-        self._write_lock = threading.Lock()
+        self._reader_slots = threading.Semaphore(SQLITE_READER_COUNT)
+        # SQLite's own write lock is polled, which starves some writers.
+        self._writer_slots = threading.Semaphore(1)
         self._timeout_seconds = settings.database_timeout_seconds
 
     def read_row(
@@ -39,8 +44,15 @@ class Database:
 
     @contextmanager
     def begin_read(self) -> Iterator[Session]:
-        """Open a transaction that is never committed and does not wait for writers."""
-        with translate_database_errors(), Session(self.engine) as session:
+        """Open a transaction that is never committed and does not wait for writers.
+
+        Do not nest calls.
+        """
+        with (
+            translate_database_errors(),
+            self._acquire_sqlite_slot(self._reader_slots),
+            Session(self.engine) as session,
+        ):
             yield session
 
     @contextmanager
@@ -51,7 +63,7 @@ class Database:
         """
         with (
             translate_database_errors(),
-            self._serialize_sqlite_writers(),
+            self._acquire_sqlite_slot(self._writer_slots),
             Session(self._write_engine, expire_on_commit=False) as session,
         ):
             yield session
@@ -59,20 +71,20 @@ class Database:
             self.publisher.publish(get_queued_events(session))
 
     @contextmanager
-    def _serialize_sqlite_writers(self) -> Iterator[None]:
-        """Queue this process's writers. SQLite's own lock is polled, which starves some of them."""
+    def _acquire_sqlite_slot(self, slots: threading.Semaphore) -> Iterator[None]:
+        """Hold one of `slots` within the block. On PostgreSQL the pool is the only limit."""
         if self.engine.dialect.name != "sqlite":
             yield
             return
-        if not self._write_lock.acquire(timeout=self._timeout_seconds):
+        if not slots.acquire(timeout=self._timeout_seconds):
             raise UnavailableError(
                 "database_unavailable",
-                f"the database write lock was not free within {self._timeout_seconds} seconds",
+                f"no database transaction could begin within {self._timeout_seconds} seconds",
             )
         try:
             yield
         finally:
-            self._write_lock.release()
+            slots.release()
 
 
 @contextmanager
