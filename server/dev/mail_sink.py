@@ -13,7 +13,7 @@ from dataclasses import dataclass
 import typer
 from aiosmtpd.smtp import SMTP, Envelope
 
-MAXIMUM_MAIL_COUNT = 1000
+MAX_MAIL_COUNT = 1000
 
 
 @dataclass(frozen=True)
@@ -26,7 +26,7 @@ class ReceivedMail:
 
 class MailSink:
     def __init__(self) -> None:
-        self._mails: deque[ReceivedMail] = deque(maxlen=MAXIMUM_MAIL_COUNT)
+        self._mails: deque[ReceivedMail] = deque(maxlen=MAX_MAIL_COUNT)
         self._listener = socket.create_server(("127.0.0.1", 0))
         self.port: int = self._listener.getsockname()[1]
 

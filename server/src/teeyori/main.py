@@ -19,12 +19,12 @@ from teeyori.core.publisher import Publisher
 from teeyori.core.rate_limiter import RateLimiter
 from teeyori.core.scheduler import run_scheduler
 from teeyori.core.settings import Settings
-from teeyori.core.socket_server import MAXIMUM_PACKET_BYTES, create_socket_server
+from teeyori.core.socket_server import MAX_PACKET_BYTES, create_socket_server
 from teeyori.features.availability.jobs import refresh_expired_calendars
 from teeyori.features.registry import JOBS, ROUTERS, SOCKET_HANDLER_REGISTRARS
 
 # The upload route sets its own, larger limit.
-MAXIMUM_BODY_BYTES = 64 * 1024
+MAX_BODY_BYTES = 64 * 1024
 # Longer than a proxy's usual 60, so that the proxy never reuses a connection that is closing.
 KEEP_ALIVE_SECONDS = 75
 # Without a limit, one stalled upload would prevent the exit.
@@ -48,7 +48,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = Application(
         title="Teeyori API",
         lifespan=lambda _app: publisher.run(),
-        max_body_size=MAXIMUM_BODY_BYTES,
+        max_body_size=MAX_BODY_BYTES,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=get_operation_id,
         # These pages would run a third party's scripts on the console's origin.
@@ -97,7 +97,7 @@ def run_server(app: FastAPI, host: str, port: int) -> None:
             access_log=False,
             log_config=None,
             # Socket.IO checks its own limit only after Uvicorn has buffered the whole message.
-            ws_max_size=MAXIMUM_PACKET_BYTES,
+            ws_max_size=MAX_PACKET_BYTES,
             # Compression costs each socket far more memory than its short messages save.
             ws_per_message_deflate=False,
         )

@@ -3,7 +3,7 @@ from datetime import date
 from teeyori.core.errors import InvalidInputError
 
 MINIMUM_AGE = 18
-MAXIMUM_AGE = 120
+MAX_AGE = 120
 
 
 def calculate_age(birth_date: date, today: date) -> int:
@@ -17,9 +17,9 @@ def require_adult(birth_date: date, today: date) -> None:
     age = calculate_age(birth_date, today)
     if age < MINIMUM_AGE:
         raise InvalidInputError("underage", "You must be 18 or older.", field="birthDate")
-    if age > MAXIMUM_AGE:
+    if age > MAX_AGE:
         raise InvalidInputError(
             "invalid_birth_date",
-            f"birthDate {birth_date} gives an age above {MAXIMUM_AGE}",
+            f"birthDate {birth_date} gives an age above {MAX_AGE}",
             field="birthDate",
         )

@@ -5,7 +5,7 @@ from typing import Annotated
 from fastapi import Depends, Header, Query, Request
 
 from teeyori.core.context import Context
-from teeyori.core.pagination import DEFAULT_PAGE_SIZE, MAXIMUM_PAGE_SIZE, PageRequest
+from teeyori.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, PageRequest
 from teeyori.models.notifications import Language
 
 
@@ -16,7 +16,7 @@ async def get_context(request: Request) -> Context:
 
 async def get_page_request(
     cursor: Annotated[str | None, Query(max_length=256)] = None,
-    limit: Annotated[int, Query(ge=1, le=MAXIMUM_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
 ) -> PageRequest:
     return PageRequest(cursor, limit)
 

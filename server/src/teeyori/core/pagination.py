@@ -16,7 +16,7 @@ from teeyori.core.errors import InvalidInputError
 from teeyori.core.schemas import ResponseModel
 
 DEFAULT_PAGE_SIZE = 20
-MAXIMUM_PAGE_SIZE = 100
+MAX_PAGE_SIZE = 100
 
 # The types that a sort column can have, limited to the values that both databases accept.
 SORT_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {

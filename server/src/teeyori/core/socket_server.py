@@ -7,7 +7,7 @@ import socketio
 
 from teeyori.core.local_client_manager import LocalClientManager
 
-MAXIMUM_PACKET_BYTES = 64 * 1024
+MAX_PACKET_BYTES = 64 * 1024
 
 
 def create_socket_server(redis_url: str | None) -> socketio.AsyncServer:
@@ -19,7 +19,7 @@ def create_socket_server(redis_url: str | None) -> socketio.AsyncServer:
         async_handlers=False,
         # The handshake carries a token and no cookie, so another origin gains nothing.
         cors_allowed_origins="*",
-        max_http_buffer_size=MAXIMUM_PACKET_BYTES,
+        max_http_buffer_size=MAX_PACKET_BYTES,
         # The default loggers have their own handlers, which would bypass `LogFormatter`.
         logger=logging.getLogger("socketio"),
         engineio_logger=logging.getLogger("engineio"),

@@ -16,7 +16,7 @@ import { signUpSchema } from '../validation';
 const TEXT_FIELDS = ['email', 'password'];
 const OTHER_FIELDS = ['birthDate', 'hasConsented'];
 const INITIAL_PICKER_AGE = 30;
-const MAXIMUM_PICKER_AGE = 100;
+const MAX_PICKER_AGE = 100;
 
 export function SignUpScreen({ navigation, route }) {
   const { t } = useTranslation('auth');
@@ -70,7 +70,7 @@ export function SignUpScreen({ navigation, route }) {
         onChange={field.onChange}
         error={fieldState.error?.message}
         initialDay={addToDay(today, -INITIAL_PICKER_AGE, 'year')}
-        minimumDay={addToDay(today, -MAXIMUM_PICKER_AGE, 'year')}
+        minimumDay={addToDay(today, -MAX_PICKER_AGE, 'year')}
         maximumDay={today}
       />
       <ConsentField control={form.control} />

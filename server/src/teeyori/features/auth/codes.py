@@ -17,7 +17,7 @@ from teeyori.models.users import SignInCode
 
 CODE_LIFETIME = timedelta(minutes=10)
 RESEND_INTERVAL = timedelta(seconds=60)
-MAXIMUM_FAILED_ATTEMPTS = 5
+MAX_FAILED_ATTEMPTS = 5
 
 
 class CodeRecentlySentError(RateLimitError):
@@ -68,7 +68,7 @@ def verify_code(context: Context, email: str, code: str) -> None:
         stored_code = session.get(SignInCode, email, with_for_update=True)
         if (
             stored_code is None
-            or stored_code.failed_attempt_count >= MAXIMUM_FAILED_ATTEMPTS
+            or stored_code.failed_attempt_count >= MAX_FAILED_ATTEMPTS
             or stored_code.created_at + CODE_LIFETIME <= context.clock.now()
         ):
             raise InvalidCodeError

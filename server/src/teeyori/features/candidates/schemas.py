@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from teeyori.core.age import MINIMUM_AGE
-from teeyori.core.pagination import DEFAULT_PAGE_SIZE, MAXIMUM_PAGE_SIZE
+from teeyori.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
 from teeyori.core.schemas import RequestModel, ResponseModel
 from teeyori.features.profiles.schemas import (
     MAX_AVERAGE_SCORE,
@@ -41,7 +41,7 @@ class CandidateQuery(RequestModel):
     day: date | None = Field(
         default=None, description="One of the caller's marked days in the next 30 days."
     )
-    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAXIMUM_PAGE_SIZE)
+    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
     pinned_ids: list[UUID] = Field(
         default_factory=list,
         max_length=MAX_PINNED_ID_COUNT,

@@ -8,7 +8,7 @@ from teeyori.core.dependencies import AppContext, PageQuery
 from teeyori.core.pagination import Page
 from teeyori.features.auth.dependencies import CurrentMember
 from teeyori.features.chat import service
-from teeyori.features.chat.schemas import MAXIMUM_SEQUENCE, ReadPositionRequest
+from teeyori.features.chat.schemas import MAX_SEQUENCE, ReadPositionRequest
 from teeyori.features.matches.schemas import MessageResponse
 
 router = APIRouter(tags=["chat"])
@@ -20,7 +20,7 @@ def list_messages(
     page_request: PageQuery,
     current_user: CurrentMember,
     context: AppContext,
-    after_sequence: Annotated[int, Query(alias="afterSequence", ge=0, le=MAXIMUM_SEQUENCE)] = 0,
+    after_sequence: Annotated[int, Query(alias="afterSequence", ge=0, le=MAX_SEQUENCE)] = 0,
 ) -> Page[MessageResponse]:
     """Return the messages after `afterSequence`, newest first."""
     with context.database.begin_read() as session:

@@ -8,7 +8,7 @@ from teeyori.core.text import Text
 from teeyori.features.matches.schemas import MessageResponse
 
 # The largest value of a PostgreSQL integer column.
-MAXIMUM_SEQUENCE = 2**31 - 1
+MAX_SEQUENCE = 2**31 - 1
 
 
 class SendError(StrEnum):
@@ -56,7 +56,7 @@ class SendFailure(SocketPayload):
 
 
 class ReadPositionRequest(RequestModel):
-    sequence: int = Field(ge=0, le=MAXIMUM_SEQUENCE)
+    sequence: int = Field(ge=0, le=MAX_SEQUENCE)
 
 
 class ReadPosition(SocketPayload):

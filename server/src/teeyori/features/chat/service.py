@@ -15,7 +15,7 @@ from teeyori.features.notifications.schemas import NotificationEvent
 from teeyori.features.notifications.service import queue_notification
 from teeyori.models.matches import Match, MatchMember, Message
 
-MAXIMUM_BODY_LENGTH = 1000
+MAX_BODY_LENGTH = 1000
 
 # Every message runs these, so they are built once and run on the connection, without the ORM.
 SENT_MESSAGE_QUERY = select(Message).filter_by(
@@ -54,9 +54,9 @@ def send_message(
 def require_valid_body(body: str) -> None:
     if not body:
         raise InvalidInputError("invalid_payload", "body has no visible character")
-    if len(body) > MAXIMUM_BODY_LENGTH:
+    if len(body) > MAX_BODY_LENGTH:
         raise InvalidInputError(
-            "too_long", f"body has {len(body)} characters, more than {MAXIMUM_BODY_LENGTH}"
+            "too_long", f"body has {len(body)} characters, more than {MAX_BODY_LENGTH}"
         )
 
 

@@ -12,15 +12,15 @@ from teeyori.features.profiles.schemas import ProfileSummary
 from teeyori.models.profiles import Profile
 from teeyori.models.rounds import CostSplit, Round, RoundState, RoundType
 
-MAXIMUM_LOCATION_LENGTH = 60
+MAX_LOCATION_LENGTH = 60
 
 
 class RoundProposal(RequestModel):
     day: date
     tee_time: str = Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$", description="Japan time.")
-    course: Annotated[Text, Field(min_length=1, max_length=MAXIMUM_LOCATION_LENGTH)]
+    course: Annotated[Text, Field(min_length=1, max_length=MAX_LOCATION_LENGTH)]
     type: RoundType = RoundType.EIGHTEEN_HOLES
-    meeting_point: Annotated[Text, Field(max_length=MAXIMUM_LOCATION_LENGTH)] | None = None
+    meeting_point: Annotated[Text, Field(max_length=MAX_LOCATION_LENGTH)] | None = None
     cost_split: CostSplit = CostSplit.EACH_PAYS_OWN
 
 
