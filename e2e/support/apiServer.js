@@ -3,12 +3,16 @@ import { once } from 'node:events';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
-import getPort from 'get-port';
+import getPort, { portNumbers } from 'get-port';
 import waitOn from 'wait-on';
 
 export const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 
 const START_TIMEOUT_MS = 150_000;
+// A port is unbound until the server has started. Each worker process therefore has its own ports,
+// below the range from which the operating system assigns those of mail sinks and previews.
+const PORT_COUNT = 20;
+const FIRST_PORT = 12_000 + (process.pid % 1000) * PORT_COUNT;
 
 /** The development server, on a free port and a temporary data directory. */
 export class ApiServer {
@@ -19,7 +23,10 @@ export class ApiServer {
   static async create({ hasSampleData }) {
     const server = new ApiServer();
     server.hasSampleData = hasSampleData;
-    server.port = await getPort({ host: '127.0.0.1' });
+    server.port = await getPort({
+      host: '127.0.0.1',
+      port: portNumbers(FIRST_PORT, FIRST_PORT + PORT_COUNT - 1),
+    });
     server.url = `http://127.0.0.1:${server.port}`;
     server.dataDirectory = await fs.mkdtemp(
       path.join(process.env.E2E_TEMPORARY_DIRECTORY, 'data-'),
