@@ -38,7 +38,7 @@ test('list and conversation', { tag: '@main' }, async ({ accounts, openApp, t })
 
   await goOffline(page);
   await submitMessage(page, t, 'Perfect, I’ll bring the coffee');
-  await expect(page.getByText(t('chat:message.waiting'))).toBeInViewport();
+  await expect(page.getByText(t('chat:message.waiting'), { exact: true })).toBeInViewport();
   await captureScreen(page, 'conversation-offline');
 
   await pressButton(page, t('common:actions.back'));
