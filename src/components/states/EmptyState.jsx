@@ -6,6 +6,7 @@ import { Text } from '../basics/Text';
 import { Button } from '../buttons/Button';
 import { useIsCompactLayout } from '../layout/useIsCompactLayout';
 
+const COMPACT_IMAGE_SIZE = 88;
 const MAX_IMAGE_SIZE = 190;
 const IMAGE_HEIGHT_RATIO = 0.22;
 
@@ -20,7 +21,9 @@ export function EmptyState({
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const isCompact = useIsCompactLayout();
-  const imageSize = Math.min(MAX_IMAGE_SIZE, Math.round(height * IMAGE_HEIGHT_RATIO));
+  const imageSize = isCompact
+    ? COMPACT_IMAGE_SIZE
+    : Math.min(MAX_IMAGE_SIZE, Math.round(height * IMAGE_HEIGHT_RATIO));
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

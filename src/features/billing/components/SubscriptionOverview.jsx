@@ -8,7 +8,7 @@ import { CurrentPlanCard } from './CurrentPlanCard';
 import { PremiumBenefits } from './PremiumBenefits';
 import { PremiumHero } from './PremiumHero';
 
-/** What precedes the plans. The hero appears only where it leaves them visible. */
+/** What precedes the plans. The hero and the benefits appear only where the plans stay visible. */
 export function SubscriptionOverview({ subscription, verification, onOpenVerification }) {
   const { t } = useTranslation('billing');
   const state = getDisplayState(subscription);
@@ -31,7 +31,7 @@ export function SubscriptionOverview({ subscription, verification, onOpenVerific
         />
       )}
       {hasPlan && <CurrentPlanCard subscription={subscription} />}
-      {state === 'none' && <PremiumBenefits />}
+      {state === 'none' && (isVerified || !isCompact) && <PremiumBenefits />}
       {state === 'expired' && (
         <Notice
           title={t('states.expired.title', {

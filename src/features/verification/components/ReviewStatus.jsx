@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, ListRow, ListSection, Text, VerifiedBadge } from '../../../components';
+import {
+  Icon,
+  ListRow,
+  ListSection,
+  Text,
+  useIsCompactLayout,
+  VerifiedBadge,
+} from '../../../components';
 import { formatDay, formatDetails, formatTime } from '../../../i18n';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { getJapanDay } from '../../../utils/days';
@@ -20,18 +27,21 @@ function ReviewStep({ isDone, ...rowProps }) {
 export function ReviewStatus({ status, gender }) {
   const { t } = useTranslation('verification');
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const { state, submittedAt } = status;
   const isApproved = state === 'approved';
 
   return (
     <View style={styles.status}>
-      <View aria-hidden style={[styles.emblem, isApproved && styles.approvedEmblem]}>
-        {isApproved ? (
-          <VerifiedBadge size={72} />
-        ) : (
-          <Icon name="shield-search" size={60} color="accent" />
-        )}
-      </View>
+      {!isCompact && (
+        <View aria-hidden style={[styles.emblem, isApproved && styles.approvedEmblem]}>
+          {isApproved ? (
+            <VerifiedBadge size={72} />
+          ) : (
+            <Icon name="shield-search" size={60} color="accent" />
+          )}
+        </View>
+      )}
       <Text role="heading" aria-live="polite" variant="title" align="center">
         {t(`${state}.title`)}
       </Text>
