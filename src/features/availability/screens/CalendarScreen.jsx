@@ -45,7 +45,7 @@ export function CalendarScreen({ navigation }) {
 
   return (
     <Screen
-      isScrollable
+      isScrollable={!availabilityQuery.isLoadingError}
       refreshControl={refreshControl}
       header={<Header title={t('title')} onBack={() => navigation.goBack()} />}
       footer={!isCompact && searchButton}
