@@ -8,9 +8,16 @@ import { createTag } from './detail.js';
 import { createIcon } from './icon.js';
 
 export function createAvatar({ photo }) {
-  return photo
-    ? createElement('img', { class: 'avatar', src: photo.thumbnailUrl, alt: '' })
-    : createElement('span', { class: 'avatar' }, createIcon('account'));
+  const placeholder = createElement('span', { class: 'avatar' }, createIcon('account'));
+  if (!photo) {
+    return placeholder;
+  }
+  return createElement('img', {
+    class: 'avatar',
+    src: photo.thumbnailUrl,
+    alt: '',
+    onError: ({ target }) => target.replaceWith(placeholder),
+  });
 }
 
 export function createMemberLink(member, label = formatMemberName(member)) {
