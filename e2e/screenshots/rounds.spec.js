@@ -64,6 +64,9 @@ test('longest text', { tag: '@main' }, async ({ createMember, openApp, t }) => {
   await captureScreen(page, 'same-day');
 
   await pressButton(page, t('rounds:sameDay.confirm'));
+  const toast = page.getByText(t('rounds:results.accepted'));
+  await expect(toast).toBeVisible();
+  await expect(toast).toBeHidden();
   await pressButton(page, t('common:actions.back'));
   await openCalendar(page, t);
   await getButton(page, /^Hiyori Hills/).scrollIntoViewIfNeeded();
