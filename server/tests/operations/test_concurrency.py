@@ -41,7 +41,7 @@ def blocked_password_check(client, context, monkeypatch):
             for _ in range(SIGN_IN_COUNT):
                 executor.submit(sign_in, client, password=PASSWORD)
             wait_until(lambda: count_received_sign_ins() == SIGN_IN_COUNT, "all sign-ins")
-            wait_until(lambda: verify_password.call_count >= 2, "the first password checks")
+            wait_until(lambda: verify_password.called, "the first password check")
             yield verify_password
         finally:
             has_test_ended.set()
@@ -76,8 +76,8 @@ def test_400_simultaneous_reads_and_writes_all_succeed(server_url, create_member
     assert status_counts == {200: 400}
 
 
-def test_two_passwords_are_hashed_at_a_time(blocked_password_check):
-    assert blocked_password_check.call_count == 2
+def test_one_password_is_hashed_at_a_time(blocked_password_check):
+    assert blocked_password_check.call_count == 1
 
 
 @pytest.mark.usefixtures("blocked_password_check")

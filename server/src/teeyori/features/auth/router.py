@@ -21,7 +21,7 @@ from teeyori.features.auth.schemas import (
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 # Bounds the cores that password hashing takes. A waiting request holds no thread.
-password_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="password-hashing")
+password_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="password-hashing")
 
 
 def enforce_sign_in_limit(request: Request, context: AppContext) -> None:

@@ -2,7 +2,6 @@
 
 import asyncio
 import logging
-from concurrent.futures import ThreadPoolExecutor
 from typing import Any
 
 import socketio
@@ -10,6 +9,7 @@ from pydantic import ValidationError
 
 from teeyori.core.context import Context
 from teeyori.core.errors import DomainError, InvalidInputError
+from teeyori.core.threads import get_database_executor
 from teeyori.features.auth.authentication import authenticate_token
 from teeyori.features.auth.sockets import get_socket_token
 from teeyori.features.chat import service
@@ -24,9 +24,6 @@ from teeyori.features.chat.schemas import (
 from teeyori.features.matches.schemas import MessageResponse
 
 logger = logging.getLogger(__name__)
-
-# SQLite has one writer at a time, so further threads would only compete for the GIL.
-THREAD_COUNTS_BY_DIALECT = {"sqlite": 1, "postgresql": 4}
 
 SERVER_FAILURE = (SendError.TEMPORARY_FAILURE, SendErrorReason.SERVER_ERROR)
 FAILURES_BY_ERROR_CODE = {
@@ -44,9 +41,8 @@ FAILURES_BY_ERROR_CODE = {
 
 
 def register_socket_handlers(socket_server: socketio.AsyncServer, context: Context) -> None:
-    thread_count = THREAD_COUNTS_BY_DIALECT[context.database.engine.dialect.name]
     # Separate from the worker threads, which HTTP requests can all occupy.
-    executor = ThreadPoolExecutor(thread_count, thread_name_prefix="message-send")
+    executor = get_database_executor("message-send", context.database.engine.dialect.name)
 
     async def handle_send(socket_id: str, payload: object = None, *_: object) -> dict[str, Any]:
         access_token = await get_socket_token(socket_server, socket_id)

@@ -31,7 +31,7 @@ router = APIRouter(tags=["media"])
 upload_router = APIRouter(route_class=UploadRoute)
 # Bounds the CPU and memory that decoding takes. A waiting upload holds no thread, and its body
 # stays in a temporary file.
-conversion_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image-conversion")
+conversion_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image-conversion")
 
 
 class JpegResponse(Response):
