@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
 import { useCurrentUserQuery } from '../api/useCurrentUser';
+import { useQueryCacheCheckpoints } from '../api/useQueryCacheCheckpoints';
 import { AccountErrorScreen } from '../features/auth/screens/AccountErrorScreen';
 import { ProfileSetupScreen } from '../features/profile/screens/ProfileSetupScreen';
 import { usePlatform } from '../platform';
@@ -29,6 +30,8 @@ export function RootNavigator() {
   const isSignedIn = useSessionStore((state) => state.status === 'signed_in');
   const { data: currentUser, error, refetch } = useCurrentUserQuery();
   const userId = currentUser?.id ?? null;
+
+  useQueryCacheCheckpoints(userId);
 
   useEffect(() => {
     crashReporter.setUserId(userId);
