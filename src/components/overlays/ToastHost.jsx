@@ -23,17 +23,20 @@ const toastConfig = {
  * after `SheetHost`.
  */
 export function ToastHost() {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const barHeight = useIsOffline() ? OFFLINE_BAR_HEIGHT : 0;
 
   return (
-    <Toast
-      type="message"
-      config={toastConfig}
-      topOffset={insets.top + barHeight + sizes.header + spacing.xs}
-      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-    />
+    <View style={[styles.container, { top: insets.top + barHeight + sizes.header }]}>
+      <Toast
+        type="message"
+        config={toastConfig}
+        topOffset={spacing.xs}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      />
+    </View>
   );
 }
 
@@ -70,6 +73,15 @@ function ToastMessage({ message, title, tone, icon = TONE_ICONS[tone], action, o
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Without the clipping, a toast that slides in would intercept presses on the header.
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   toast: {
     minHeight: sizes.control,
     alignSelf: 'stretch',
