@@ -2,8 +2,6 @@ import { expect, getButton, pressButton, test } from './support';
 import { createMatchedPair, openConversation } from './support/chat';
 import { proposeRound } from './support/rounds';
 
-const TOAST_ANIMATION_MS = 1000;
-
 /** Returns a handle to an object whose `frameCount` counts the frames in which `button` is covered. */
 function countCoveredFrames(button) {
   return button.evaluateHandle((element) => {
@@ -33,7 +31,7 @@ test('a toast does not cover the Back button while it slides in', async ({
 
   await pressButton(page, 'Accept');
   await page.getByRole('alert').waitFor();
-  await page.waitForTimeout(TOAST_ANIMATION_MS);
+  await page.getByRole('alert').waitFor({ state: 'detached' });
 
   expect(await counter.jsonValue()).toEqual({ frameCount: 0 });
 });
