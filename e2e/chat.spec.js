@@ -160,6 +160,35 @@ test('blocking from the menu removes the conversation', async ({ createMember, o
   await expect(page.getByText('No matches yet')).toBeVisible();
 });
 
+test.describe('a first message that is taller than the screen', () => {
+  const TALL_MESSAGE = Array.from({ length: 72 }, (_, index) => `Hole ${index + 1}`).join('\n');
+
+  async function expectEndInViewport(page) {
+    await expect(page.getByRole('log').getByText(/^\d{1,2}:\d{2}$/)).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('button', { name: 'Go to the latest message' })).toBeHidden();
+  }
+
+  test('opens at its end', async ({ createMember, openApp, t }) => {
+    const { woman, man, match } = await createMatchedPair(createMember);
+    await sendMessage(woman, match.id, TALL_MESSAGE);
+    const page = await openApp(man);
+
+    await openConversation(page, t, 'Aoi');
+
+    await expectEndInViewport(page);
+  });
+
+  test('arrives at its end', async ({ createMember, openApp, t }) => {
+    const { woman, man, match } = await createMatchedPair(createMember);
+    const page = await openApp(man);
+    await openConversation(page, t, 'Aoi');
+
+    await sendMessage(woman, match.id, TALL_MESSAGE);
+
+    await expectEndInViewport(page);
+  });
+});
+
 test.describe('scrolling', () => {
   async function openLongConversation({ createMember, openApp, t }) {
     const { woman, man, match } = await createMatchedPair(createMember, { hasPremium: true });

@@ -11,11 +11,16 @@ const MAINTAINED_POSITION = {
   animateAutoScrollToBottom: false,
 };
 
+// After its first layout, the list scrolls to the top of the last row repeatedly for 100 ms, which
+// is not the end if that row is taller than the list. This offset exceeds the height of any row,
+// and the scroll view clamps it to the end.
+const INITIAL_SCROLL_PARAMS = { viewOffset: 100_000 };
+
 /**
  * Keeps a `FlashList` at its end until the member scrolls up. Its own autoscroll follows added
  * rows, but misses a row that grows just after a scroll, as a round card does when it loads.
  */
-export function useEndAnchor(listRef) {
+export function useEndAnchor(listRef, rowCount) {
   const [isNearEnd, setIsNearEnd] = useState(true);
   const isAnchoredRef = useRef(true);
   const previousOffsetRef = useRef(0);
@@ -40,6 +45,8 @@ export function useEndAnchor(listRef) {
   return {
     isNearEnd,
     listProps: {
+      initialScrollIndex: rowCount - 1,
+      initialScrollIndexParams: INITIAL_SCROLL_PARAMS,
       maintainVisibleContentPosition: MAINTAINED_POSITION,
       onScroll: handleScroll,
       onLayout: handleResize,

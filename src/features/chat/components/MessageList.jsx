@@ -20,7 +20,6 @@ const NO_MESSAGES = [];
 export function MessageList({ match, RoundCard }) {
   const { t } = useTranslation('chat');
   const listRef = useRef(null);
-  const { isNearEnd, listProps } = useEndAnchor(listRef);
   const historyQuery = useMessageHistory(match.id);
   const history = historyQuery.data ?? NO_MESSAGES;
   const handleViewableItemsChanged = useOlderMessages(historyQuery);
@@ -36,6 +35,7 @@ export function MessageList({ match, RoundCard }) {
       ),
     [acknowledgedMessages, history, match.partnerReadSequence, unsentMessages],
   );
+  const { isNearEnd, listProps } = useEndAnchor(listRef, rows.length);
   const renderRow = useCallback(
     ({ item }) => <MessageRow row={item} match={match} RoundCard={RoundCard} />,
     [match, RoundCard],
