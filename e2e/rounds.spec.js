@@ -1,5 +1,13 @@
 import { getToday } from '../src/utils/days';
-import { expect, getButton, matchMembers, pickDateTime, pressButton, test } from './support';
+import {
+  expect,
+  getButton,
+  goOffline,
+  matchMembers,
+  pickDateTime,
+  pressButton,
+  test,
+} from './support';
 import { findCalendarDay, markDays, openCalendar } from './support/calendar';
 import { createMatchedPair, openConversation } from './support/chat';
 import { createAcceptedRound, proposeRound, ROUND_DAY } from './support/rounds';
@@ -11,6 +19,11 @@ async function expectRoundOnCalendar(page, t, partnerName) {
   await expect(getButton(page, /^Hiyori Hills Golf Club/)).toContainText(
     `8:24 with ${partnerName}`,
   );
+}
+
+/** Returns the contents of the app's storage as JSON. */
+async function readStorage(page) {
+  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
 }
 
 test('two matched members get the same round on both calendars', async ({
@@ -89,6 +102,25 @@ test('an unverified member sees an invitation without its details', async ({
   const card = page.getByRole('group', { name: 'Round invitation' });
   await expect(card).toContainText('The day and course appear once your ID is verified.');
   await expect(card).not.toContainText(/Hiyori|8:24|Chiba/);
+});
+
+test('an invitation that was never opened is readable offline after an app restart', async ({
+  createMember,
+  openApp,
+  t,
+}) => {
+  const { woman, man, match } = await createMatchedPair(createMember);
+  await proposeRound(woman, match.id, { meetingPoint: 'Chiba Station' });
+  const page = await openApp(man);
+  await expect.poll(() => readStorage(page)).toContain('Chiba Station');
+  await goOffline(page);
+  await page.reload();
+
+  await openConversation(page, t, 'Aoi');
+
+  await expect(page.getByRole('group', { name: 'Round invitation' })).toContainText(
+    /Hiyori Hills Golf Club.*Tee off 8:24.*Meet at Chiba Station/,
+  );
 });
 
 test('a past tee time is refused under its field', async ({ createMember, openApp, t }) => {

@@ -95,9 +95,14 @@ test('without premium', { tag: '@main' }, async ({ createMember, openApp, t }) =
 test('loading, error and unverified', async ({ createMember, openApp, t }) => {
   const { woman, man, match } = await createMatchedPair(createMember, { verification: 'none' });
   await proposeRound(woman, match.id);
-  const page = await openApp(man);
-  const restoreRoute = await failRoute(page, 'GET /rounds/*');
-  const releaseRoute = await holdRoute(page, 'GET /rounds/*');
+  let restoreRoute;
+  let releaseRoute;
+  const page = await openApp(man, {
+    beforeLaunch: async (blankPage) => {
+      restoreRoute = await failRoute(blankPage, 'GET /rounds/*');
+      releaseRoute = await holdRoute(blankPage, 'GET /rounds/*');
+    },
+  });
   await openConversation(page, t, 'Aoi');
   await expect(page.getByRole('group', { name: t('rounds:card.label') })).toBeVisible();
   await captureScreen(page, 'card-loading');

@@ -59,12 +59,15 @@ function getRefetchInterval({ state: { data: round } }) {
   return remainingMs > 0 ? Math.min(remainingMs, MAX_REFETCH_INTERVAL_MS) : CLOCK_SKEW_INTERVAL_MS;
 }
 
-export function useRound(roundId) {
-  return useQuery({
+export function buildRoundOptions(roundId) {
+  return {
     queryKey: getRoundKey(roundId),
     queryFn: ({ signal }) => fetchRound(roundId, { signal }),
-    refetchInterval: getRefetchInterval,
-  });
+  };
+}
+
+export function useRound(roundId) {
+  return useQuery({ ...buildRoundOptions(roundId), refetchInterval: getRefetchInterval });
 }
 
 /** Reloads what a change of `round` affects: simultaneous changes can arrive in either order. */

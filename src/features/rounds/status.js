@@ -9,3 +9,8 @@ export function getRoundStatus({ state, isPast }) {
 export function isRoundActive(round) {
   return ['proposed', 'accepted'].includes(getRoundStatus(round));
 }
+
+/** The server omits the day, course and arrangements until the member is verified. */
+export function hasRoundDetails(round) {
+  return round.course !== null;
+}

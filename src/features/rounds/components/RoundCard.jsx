@@ -5,7 +5,7 @@ import { Button, IconTile, Text } from '../../../components';
 import { getErrorMessage } from '../../../i18n';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { useRound } from '../queries';
-import { getRoundStatus } from '../status';
+import { getRoundStatus, hasRoundDetails } from '../status';
 import { AcceptedRoundActions } from './AcceptedRoundActions';
 import { InviteeActions } from './InviteeActions';
 import { ProposerActions } from './ProposerActions';
@@ -47,12 +47,10 @@ function LoadedRound({ round, match }) {
   const status = getRoundStatus(round);
   const isInvitee = round.proposerId === match.partner.userId;
   const partnerName = match.partner.nickname ?? t('common:member.deleted');
-  // The server omits the details until the member is verified.
-  const hasDetails = round.course !== null;
 
   return (
     <>
-      {hasDetails ? (
+      {hasRoundDetails(round) ? (
         <RoundSummary round={round} partnerName={partnerName} />
       ) : (
         <CardMessage
