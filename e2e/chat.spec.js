@@ -1,5 +1,6 @@
 import { expect, goOffline, goOnline, purchasePremium, sendMessage, test } from './support';
 import { createMatchedPair, openConversation, submitMessage } from './support/chat';
+import { proposeRound } from './support/rounds';
 
 /** Sends the messages "1" to `messageCount`, and returns their bodies. */
 async function sendNumberedMessages(member, matchId, messageCount) {
@@ -160,6 +161,17 @@ test('blocking from the menu removes the conversation', async ({ createMember, o
   await expect(page.getByText('No matches yet')).toBeVisible();
 });
 
+test('a long URL wraps inside its bubble', async ({ createMember, openApp, t }) => {
+  const url = `https://example.com/reservations/${'0123456789'.repeat(10)}`;
+  const { woman, man, match } = await createMatchedPair(createMember);
+  await sendMessage(woman, match.id, url);
+  const page = await openApp(man);
+
+  await openConversation(page, t, 'Aoi');
+
+  await expect(getBubble(page, url)).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('a first message that is taller than the screen', () => {
   const TALL_MESSAGE = Array.from({ length: 72 }, (_, index) => `Hole ${index + 1}`).join('\n');
 
@@ -196,7 +208,7 @@ test.describe('scrolling', () => {
     const page = await openApp(man);
     await openConversation(page, t, 'Aoi');
     await expect(getBubble(page, '110')).toBeInViewport();
-    return { page, sendFromPartner: (body) => sendMessage(woman, match.id, body) };
+    return { page, man, match, sendFromPartner: (body) => sendMessage(woman, match.id, body) };
   }
 
   function scrollUpTo(page, body) {
@@ -234,6 +246,15 @@ test.describe('scrolling', () => {
     await submitMessage(page, t, 'Saturday works');
 
     await expect(getBubble(page, 'Saturday works')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('jumps from older messages to a sent invitation', async ({ createMember, openApp, t }) => {
+    const { page, man, match } = await openLongConversation({ createMember, openApp, t });
+    await scrollUpTo(page, '70');
+
+    await proposeRound(man, match.id);
+
+    await expect(page.getByRole('button', { name: 'Cancel invitation' })).toBeInViewport();
   });
 
   test('keeps the latest message visible when the list shrinks, as above a keyboard', async ({

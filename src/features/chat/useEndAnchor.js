@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 // In list heights. Within this distance from its end, the list follows new messages.
 const NEAR_END_THRESHOLD = 0.3;
@@ -42,8 +42,14 @@ export function useEndAnchor(listRef, rowCount) {
     }
   }
 
+  const returnToEnd = useCallback(() => {
+    isAnchoredRef.current = true;
+    listRef.current?.scrollToEnd({ animated: false });
+  }, [listRef]);
+
   return {
     isNearEnd,
+    returnToEnd,
     listProps: {
       initialScrollIndex: rowCount - 1,
       initialScrollIndexParams: INITIAL_SCROLL_PARAMS,

@@ -47,5 +47,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   received: { borderBottomLeftRadius: TAIL_RADIUS, backgroundColor: colors.surface },
   own: { borderBottomRightRadius: TAIL_RADIUS, backgroundColor: colors.accentFill },
   failed: { borderBottomRightRadius: TAIL_RADIUS, backgroundColor: colors.accentTint },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 }));

@@ -25,7 +25,6 @@ export function MessageList({ match, RoundCard }) {
   const handleViewableItemsChanged = useOlderMessages(historyQuery);
   const acknowledgedMessages = useAcknowledgedMessages(match.id, history.at(-1)?.sequence ?? 0);
   const unsentMessages = useUnsentMessages(match.id);
-  const lastUnsentId = unsentMessages.at(-1)?.clientId;
   const rows = useMemo(
     () =>
       buildMessageRows(
@@ -35,7 +34,9 @@ export function MessageList({ match, RoundCard }) {
       ),
     [acknowledgedMessages, history, match.partnerReadSequence, unsentMessages],
   );
-  const { isNearEnd, listProps } = useEndAnchor(listRef, rows.length);
+  const lastRow = rows.at(-1);
+  const ownLastRowKey = lastRow?.message.senderId === match.partner.userId ? null : lastRow?.key;
+  const { isNearEnd, returnToEnd, listProps } = useEndAnchor(listRef, rows.length);
   const renderRow = useCallback(
     ({ item }) => <MessageRow row={item} match={match} RoundCard={RoundCard} />,
     [match, RoundCard],
@@ -43,11 +44,12 @@ export function MessageList({ match, RoundCard }) {
 
   useReadReceipt(match, history);
 
+  // Sending a message or an invitation returns the list to its end.
   useEffect(() => {
-    if (lastUnsentId) {
-      listRef.current?.scrollToEnd({ animated: false });
+    if (ownLastRowKey) {
+      returnToEnd();
     }
-  }, [lastUnsentId]);
+  }, [ownLastRowKey, returnToEnd]);
 
   if (historyQuery.isPending && match.lastMessage) {
     return <ConversationSkeleton />;

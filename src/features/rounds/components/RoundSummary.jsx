@@ -67,7 +67,7 @@ function Detail({ icon, text }) {
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   details: { gap: spacing.xs },
   detail: { flexDirection: 'row', gap: spacing.sm },
 });
