@@ -1,15 +1,19 @@
 import { useDeviceSettings } from '../deviceSettings';
 
 function chooseFiles(selectionLimit) {
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.accept = 'image/*,.heic,.heif';
+  input.multiple = selectionLimit > 1;
+  input.hidden = true;
+  // A detached input can be garbage-collected, with its listeners, before the files are chosen.
+  document.body.append(input);
+
   return new Promise((resolve) => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = 'image/*,.heic,.heif';
-    input.multiple = selectionLimit > 1;
     input.addEventListener('change', () => resolve([...input.files].slice(0, selectionLimit)));
     input.addEventListener('cancel', () => resolve([]));
     input.click();
-  });
+  }).finally(() => input.remove());
 }
 
 async function pickImages(hasPermission, selectionLimit) {
