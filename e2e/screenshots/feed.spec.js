@@ -34,6 +34,12 @@ test('posts and composing', { tag: '@main' }, async ({ accounts, openApp, t }) =
   await getPostButton(page, t).click();
   await expect(page.getByText(t('common:validation.tooLong', { max: 300 }))).toBeVisible();
   await captureScreen(page, 'compose-too-long');
+
+  await failRoute(page, 'POST /posts', { status: 504, code: 'timeout' });
+  await captionField.fill('Front nine in 46, then katsu curry.');
+  await getPostButton(page, t).click();
+  await expect(page.getByRole('button', { name: t('common:actions.retry') })).toBeVisible();
+  await captureScreen(page, 'compose-timeout');
 });
 
 test('loading, error, empty and locked', async ({ createMember, openApp, t }) => {

@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
 import { useSetupDraftStore } from './store';
@@ -13,6 +13,7 @@ const STEPS = [
 /** Moves through the steps of Profile Setup, which share `form` and the scroll view `scrollRef`. */
 export function useSetupSteps(form, scrollRef) {
   const stepIndex = useSetupDraftStore((draft) => draft.stepIndex);
+  const { submitCount } = form.formState;
 
   const openStep = useCallback(
     (index) => {
@@ -40,14 +41,17 @@ export function useSetupSteps(form, scrollRef) {
     }
   }
 
-  function openFirstInvalidStep() {
+  const openFirstInvalidStep = useEffectEvent(() => {
     const invalidIndex = STEPS.findIndex(({ fieldNames }) =>
       fieldNames.some((name) => form.getFieldState(name).invalid),
     );
     if (invalidIndex !== -1) {
       openStep(invalidIndex);
     }
-  }
+  });
+
+  // A submission can fail on a field of an earlier step.
+  useEffect(() => openFirstInvalidStep(), [submitCount]);
 
   return {
     stepName: STEPS[stepIndex].name,
@@ -55,6 +59,5 @@ export function useSetupSteps(form, scrollRef) {
     stepCount: STEPS.length,
     openNextStep,
     openPreviousStep: () => openStep(stepIndex - 1),
-    openFirstInvalidStep,
   };
 }

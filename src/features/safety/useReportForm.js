@@ -18,9 +18,9 @@ function getOutcome({ isSuccess, error }) {
   return isDuplicateReport(error) ? 'duplicate' : null;
 }
 
-function showSubmitError(error) {
+function showSubmitError(error, toastOptions) {
   if (!isDuplicateReport(error)) {
-    showErrorToast(error);
+    showErrorToast(error, toastOptions);
   }
 }
 

@@ -18,5 +18,6 @@ export function useSubmitVerification() {
       queryClient.invalidateQueries({ queryKey: queryKeys.verification });
       queryClient.invalidateQueries({ queryKey: queryKeys.me });
     },
+    meta: { hasErrorToast: false },
   });
 }

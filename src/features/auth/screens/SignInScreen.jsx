@@ -45,11 +45,11 @@ export function SignInScreen({ navigation, route }) {
     }
   }
 
-  function showError(error) {
+  function showError(error, toastOptions) {
     if (error.code === 'invalid_credentials' || error.code === 'second_factor_required') {
       form.setError('password', { message: getErrorMessage(error) });
     } else if (error.code !== 'account_suspended') {
-      showErrorToast(error);
+      showErrorToast(error, toastOptions);
     }
   }
 

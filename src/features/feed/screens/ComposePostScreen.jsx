@@ -29,9 +29,9 @@ function isImageError(error) {
   return Boolean(error?.fields?.imageKeys);
 }
 
-function showSubmitError(error) {
+function showSubmitError(error, toastOptions) {
   if (!isImageError(error)) {
-    showErrorToast(error);
+    showErrorToast(error, toastOptions);
   }
 }
 
@@ -55,6 +55,7 @@ export function ComposePostScreen({ navigation }) {
     form,
     (values) => creation.mutateAsync({ ...values, imageKeys }),
     showSubmitError,
+    { isRetryEnabled: uploads.isComplete },
   );
   const hasContent = uploads.photos.length > 0 || getTextLength(caption) > 0;
 
@@ -80,6 +81,7 @@ export function ComposePostScreen({ navigation }) {
       isCompact
       label={t('compose.action')}
       isDisabled={!uploads.isComplete}
+      isLoading={form.formState.isSubmitting}
       onPress={submitForm}
     />
   );

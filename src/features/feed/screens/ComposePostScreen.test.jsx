@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildHttpError,
+  buildTimeoutError,
   enterText,
   fakeApi,
   pressButton,
@@ -91,6 +92,34 @@ test('restores the draft after the system ends the app', async () => {
   expect(fakeApi.getBodies('POST /posts')).toEqual([
     { imageKeys: app.imageKeys, caption: 'Front nine in 46.' },
   ]);
+});
+
+describe('after a timeout', () => {
+  async function submitTimedOutPost() {
+    fakeApi.on('POST /posts', () => Promise.reject(buildTimeoutError()));
+    const { user } = await composePost();
+    await pressButton(user, 'Post');
+    await screen.findByRole('button', { name: 'Retry' });
+    return { user };
+  }
+
+  test('Retry publishes the post', async () => {
+    const { user } = await submitTimedOutPost();
+    fakeApi.on('POST /posts', buildPost());
+
+    await pressButton(user, 'Retry');
+
+    expect(await screen.findByText('Posted')).toBeOnTheScreen();
+  });
+
+  test('removing every photo hides Retry', async () => {
+    const { user } = await submitTimedOutPost();
+
+    await pressButton(user, 'Remove photo 2');
+    await pressButton(user, 'Remove photo 1');
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
+  });
 });
 
 describe('expired uploads', () => {

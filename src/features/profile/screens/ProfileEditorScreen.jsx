@@ -38,6 +38,7 @@ export function ProfileEditorScreen({ navigation }) {
         <Button
           label={t('common:actions.save')}
           isDisabled={uploads.isUploading}
+          isLoading={form.formState.isSubmitting}
           onPress={submitForm}
         />
       }

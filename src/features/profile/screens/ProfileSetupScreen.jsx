@@ -29,16 +29,13 @@ export function ProfileSetupScreen() {
     initialDraft.values ?? buildFormValues({ birthDate: signupBirthDate }),
     uploads.photos,
   );
-  const { stepName, stepIndex, stepCount, openNextStep, openPreviousStep, openFirstInvalidStep } =
-    useSetupSteps(form, scrollRef);
+  const { stepName, stepIndex, stepCount, openNextStep, openPreviousStep } = useSetupSteps(
+    form,
+    scrollRef,
+  );
   const fieldProps = { control: form.control, scrollRef };
 
   useDraftPersistence(useSetupDraftStore, form, uploads.photos);
-
-  async function createProfile() {
-    await submitForm();
-    openFirstInvalidStep();
-  }
 
   return (
     <FormScreen
@@ -59,7 +56,8 @@ export function ProfileSetupScreen() {
           <Button
             label={t('setup.submit')}
             isDisabled={uploads.isUploading}
-            onPress={createProfile}
+            isLoading={form.formState.isSubmitting}
+            onPress={submitForm}
           />
         )
       }

@@ -1,6 +1,8 @@
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, Screen, Text } from '../../../components';
+import { useFormSubmit } from '../../../api/useFormSubmit';
+import { Button, ListRow, Screen, showErrorToast, Text } from '../../../components';
 import { formatDay, formatDetails } from '../../../i18n';
 import { UnsavedChangesGuard } from '../../../routes/UnsavedChangesGuard';
 import { PrivatePhotoField } from '../../photos/components/PrivatePhotoField';
@@ -19,6 +21,14 @@ export function SubmissionForm({ header, status, profile, onEditProfile }) {
   const [documentPhoto] = documentUploads.photos;
   const [selfiePhoto] = selfieUploads.photos;
   const isRejected = status.state === 'rejected';
+  const isComplete = documentUploads.isComplete && selfieUploads.isComplete;
+  // The form registers no field, because the uploads hold its values.
+  const submitForm = useFormSubmit(
+    useForm(),
+    () => submission.mutateAsync({ docKey: documentPhoto.key, selfieKey: selfiePhoto.key }),
+    showErrorToast,
+    { isRetryEnabled: isComplete },
+  );
 
   return (
     <Screen
@@ -27,11 +37,9 @@ export function SubmissionForm({ header, status, profile, onEditProfile }) {
       footer={
         <Button
           label={isRejected ? t('rejected.submit') : t('submit')}
-          isDisabled={!documentUploads.isComplete || !selfieUploads.isComplete}
+          isDisabled={!isComplete}
           isLoading={submission.isPending}
-          onPress={() =>
-            submission.mutate({ docKey: documentPhoto.key, selfieKey: selfiePhoto.key })
-          }
+          onPress={submitForm}
         />
       }
     >
