@@ -4,8 +4,8 @@ import { SKILL_LEVELS } from '../../utils/golf';
 const REASONS_BY_LEVEL_DISTANCE = ['sameLevel', 'similarLevel'];
 
 /**
- * Returns "You’re both free Sat 16 +2", or null without a shared day. It names `selectedDay` if
- * that is shared, and otherwise the earliest day.
+ * Returns "Both free Sat, Jan 16 +2", or null without a shared day. It names `selectedDay`
+ * if that is shared, and otherwise the earliest day.
  */
 export function formatSharedDays(sharedDays, selectedDay) {
   if (sharedDays.length === 0) {
@@ -14,7 +14,7 @@ export function formatSharedDays(sharedDays, selectedDay) {
   const { day } = sharedDays.find((sharedDay) => sharedDay.day === selectedDay) ?? sharedDays[0];
   const otherDayCount = sharedDays.length - 1;
   return i18n.t(`candidates:reasons.${otherDayCount > 0 ? 'sharedDays' : 'sharedDay'}`, {
-    day: formatDay(day, 'short'),
+    day: formatDay(day, 'chip'),
     otherDayCount,
   });
 }

@@ -27,7 +27,7 @@ describe('a card', () => {
 
     await renderCandidates();
 
-    expect(await screen.findByText('You’re both free Sat 16 +2')).toBeOnTheScreen();
+    expect(await screen.findByText('Both free Sat, Jan 16 +2')).toBeOnTheScreen();
   });
 
   test('names the selected day instead of an earlier shared day', async () => {
@@ -36,7 +36,7 @@ describe('a card', () => {
 
     await renderCandidates();
 
-    expect(await screen.findByText('You’re both free Sat 23 +2')).toBeOnTheScreen();
+    expect(await screen.findByText('Both free Sat, Jan 23 +2')).toBeOnTheScreen();
   });
 
   test.each([
