@@ -1,18 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { buildPagesUpdater, usePagedQuery } from '../../api/pagedQuery';
+import { usePagedQuery } from '../../api/pagedQuery';
+import { removeListedPost, removeUnavailablePost, updatePostLists } from '../../api/postLists';
 import { createPost, deletePost, fetchPosts, setPostLike } from '../../api/posts';
-import { applyConfirmedChange, queryClient } from '../../api/queryClient';
+import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { clearPostDraft } from './store';
-
-function updatePostLists(updatePosts) {
-  return applyConfirmedChange(queryKeys.posts, buildPagesUpdater(updatePosts));
-}
-
-function removeListedPost(postId) {
-  return updatePostLists((posts) => posts.filter(({ id }) => id !== postId));
-}
 
 /** Lists the posts of `authorId`, or of every visible member, newest first. */
 export function usePosts(authorId = null) {
@@ -51,7 +44,7 @@ export function usePostLike(post) {
       updatePostLists((posts) =>
         posts.map((item) => (item.id === post.id ? { ...item, ...likeState } : item)),
       ),
-    onError: (error) => error.code === 'post_not_found' && removeListedPost(post.id),
+    onError: (error) => error.code === 'post_not_found' && removeUnavailablePost(post.id),
   });
   const isLiked = mutation.isPending ? mutation.variables : post.isLiked;
   const otherLikeCount = post.likeCount - Number(post.isLiked);

@@ -7,6 +7,7 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 
 import { createLike, createSkip, deleteSkip } from '../../api/likes';
 import { buildPagesUpdater } from '../../api/pagedQuery';
+import { removePostsByAuthor } from '../../api/postLists';
 import { findDeckKeys, removeListedProfile } from '../../api/profileLists';
 import { applyConfirmedChange, queryClient, reloadQueries } from '../../api/queryClient';
 import { mutationKeys, queryKeys } from '../../api/queryKeys';
@@ -15,6 +16,9 @@ import { usePlatform } from '../../platform';
 import { useSkipStore } from './store';
 
 async function settleDecision(_result, error, { userId }) {
+  if (error?.code === 'member_not_found') {
+    removePostsByAuthor(userId);
+  }
   if (!error || error.code === 'member_not_found') {
     await removeListedProfile(userId);
     reloadQueries(queryKeys.likes);

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { removePostsByAuthor } from '../../api/postLists';
 import { findListedProfile, removeListedProfile } from '../../api/profileLists';
 import { fetchPublicProfile } from '../../api/publicProfiles';
 import { queryKeys } from '../../api/queryKeys';
@@ -12,7 +13,7 @@ async function fetchProfileOrNull(userId, { signal }) {
     if (error.code !== 'member_not_found') {
       throw error;
     }
-    await removeListedProfile(userId);
+    await Promise.all([removeListedProfile(userId), removePostsByAuthor(userId)]);
     return null;
   }
 }

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { buildPagesUpdater, usePagedQuery } from '../../api/pagedQuery';
+import { removePostsByAuthor, removeUnavailablePost } from '../../api/postLists';
 import { queryClient, reloadQueries, saveQueryCache } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { createBlock, createReport, deleteBlock, fetchBlocks } from '../../api/safety';
@@ -9,8 +10,20 @@ import { i18n } from '../../i18n';
 import { usePlatform } from '../../platform';
 import { reloadMemberQueries, removeCachedMember } from './memberCache';
 
+function handleReportError({ code }, { targetUserId, postId }) {
+  if (code === 'post_not_found') {
+    removeUnavailablePost(postId);
+  } else if (code === 'member_not_found') {
+    removePostsByAuthor(targetUserId);
+  }
+}
+
 export function useCreateReport() {
-  return useMutation({ mutationFn: createReport, meta: { hasErrorToast: false } });
+  return useMutation({
+    mutationFn: createReport,
+    onError: handleReportError,
+    meta: { hasErrorToast: false },
+  });
 }
 
 export function useBlockList() {

@@ -94,11 +94,39 @@ test('removes a post that a like finds unavailable', async () => {
   servePosts([post]);
   fakeApi.failOn('PUT /posts/:postId/like', 404, 'post_not_found');
   const { user } = await renderScreen(FeedScreen);
+  await screen.findByText(post.caption);
+  fakeApi.hold('GET /posts');
 
   await pressButton(user, 'Like, 2 likes');
 
   expect(await screen.findByText('This post is no longer available.')).toBeOnTheScreen();
   expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+});
+
+test("removes the author's other posts when a like finds the author unavailable", async () => {
+  servePosts([post, buildPost({ author: post.author, caption: 'Range day.', likeCount: 5 })]);
+  fakeApi.failOn('PUT /posts/:postId/like', 404, 'post_not_found');
+  const { user } = await renderScreen(FeedScreen);
+  await screen.findByText('Range day.');
+  servePosts([]);
+
+  await pressButton(user, 'Like, 2 likes');
+
+  expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+});
+
+test('removes a post that a report finds unavailable', async () => {
+  servePosts([post]);
+  fakeApi.failOn('POST /reports', 404, 'post_not_found');
+  const { user } = await renderScreen(FeedScreen);
+  await pressButton(user, 'Report post by Kenta');
+  fakeApi.hold('GET /posts');
+
+  await pressButton(user, 'Inappropriate content');
+
+  expect(
+    await screen.findByText('No posts yet', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
 });
 
 test('includes the post in a report', async () => {

@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { getCachedItems } from '../../../api/queryClient';
+import { queryKeys } from '../../../api/queryKeys';
 import { ROUTES } from '../../../routes/names';
 import {
   buildCurrentUser,
@@ -34,8 +36,8 @@ test('lists each shared day with its slot', async () => {
 
   await renderProfile(buildPublicProfile({ overlappingDays }));
 
-  expect(screen.getByText('Sat 16 · Full day')).toBeOnTheScreen();
-  expect(screen.getByText('Sun 17 · AM')).toBeOnTheScreen();
+  expect(screen.getByText('Sat, Jan 16 · Full day')).toBeOnTheScreen();
+  expect(screen.getByText('Sun, Jan 17 · AM')).toBeOnTheScreen();
 });
 
 test('shows the badge of a verified member', async () => {
@@ -119,6 +121,19 @@ test('replaces a loaded profile that has become unavailable', async () => {
   await fakeSocket.emit('account:updated', {});
 
   expect(await screen.findByText('This profile isn’t available')).toBeOnTheScreen();
+});
+
+test('removes the cached posts of a member who has become unavailable', async () => {
+  const profile = buildPublicProfile();
+  await renderProfile(profile, { posts: [buildPost({ author: profile })] });
+  await waitFor(() => expect(getCachedItems(queryKeys.posts)).toHaveLength(1));
+  serveProfiles([]);
+  fakeApi.failOn('GET /posts', 503, 'database_unavailable');
+
+  await fakeSocket.emit('account:updated', {});
+
+  await screen.findByText('This profile isn’t available');
+  expect(getCachedItems(queryKeys.posts)).toEqual([]);
 });
 
 test('shows the own profile without Like, Skip, Report or Block', async () => {
