@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, tones, useTheme } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { useIosAnnouncement } from '../basics/useIosAnnouncement';
 import { Touchable } from '../buttons/Touchable';
 
 const DEFAULT_ICONS = {
@@ -24,6 +25,7 @@ export function Notice({
 }) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  useIosAnnouncement([title, message].filter(Boolean).join('\n'));
 
   return (
     <View
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginBottom: -spacing.md,
+    paddingVertical: spacing.md,
   },
   actionLabel: { flexShrink: 1 },
 });

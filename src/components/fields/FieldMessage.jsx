@@ -1,16 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
-
 import { Text } from '../basics/Text';
+import { useIosAnnouncement } from '../basics/useIosAnnouncement';
 
 /** The text under a control: its `error`, or else its `hint`. */
 export function FieldMessage({ error, hint }) {
-  useEffect(() => {
-    // iOS has no live regions.
-    if (error && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibilityWithOptions(error, { queue: true });
-    }
-  }, [error]);
+  useIosAnnouncement(error);
 
   if (error) {
     return (

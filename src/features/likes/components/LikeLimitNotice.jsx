@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text } from '../../../components';
+import { Icon, Text, useIosAnnouncement } from '../../../components';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { useIsLikeLimitReached } from '../queries';
 
@@ -12,8 +12,10 @@ const MAX_TEXT_SCALE = 1.2;
 export function LikeLimitNotice({ style }) {
   const { t } = useTranslation('likes');
   const styles = useStyles();
+  const isLimitReached = useIsLikeLimitReached();
+  useIosAnnouncement(isLimitReached ? t('limitNotice') : null);
 
-  if (!useIsLikeLimitReached()) {
+  if (!isLimitReached) {
     return null;
   }
   return (
