@@ -1,10 +1,13 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { IconTile } from '../basics/IconTile';
 import { Text } from '../basics/Text';
 import { Touchable } from '../buttons/Touchable';
+
+// `right` wraps under the texts when it leaves them less than this width, times the font scale.
+const MIN_TEXTS_WIDTH = 100;
 
 /** One choice of a radio group. Without `icon`, the radio mark leads and the selection is tinted. */
 export function OptionCard({
@@ -18,6 +21,7 @@ export function OptionCard({
   ...touchableProps
 }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const radioMark = isSelected ? (
     <Icon name="check-circle" color="accent" />
   ) : (
@@ -39,15 +43,17 @@ export function OptionCard({
       {...touchableProps}
     >
       {icon ? <IconTile icon={icon} /> : radioMark}
-      <View style={styles.texts}>
-        <Text variant="label">{title}</Text>
-        {Boolean(description) && (
-          <Text variant="small" color="textMuted">
-            {description}
-          </Text>
-        )}
+      <View style={styles.content}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXTS_WIDTH * fontScale }]}>
+          <Text variant="label">{title}</Text>
+          {Boolean(description) && (
+            <Text variant="small" color="textMuted">
+              {description}
+            </Text>
+          )}
+        </View>
+        {right}
       </View>
-      {right}
       {icon && isSelected && radioMark}
     </Touchable>
   );
@@ -66,5 +72,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selected: { padding: 14, borderWidth: 2, borderColor: colors.accent },
   tinted: { backgroundColor: colors.accentTint },
   disabled: { opacity: 0.5 },
-  texts: { flex: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
 }));

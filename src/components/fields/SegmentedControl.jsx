@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Text } from '../basics/Text';
@@ -14,6 +14,8 @@ export function SegmentedControl({
   isTabs = false,
 }) {
   const styles = useStyles();
+  // With large text, equal widths would break the longest label inside a word.
+  const hasContentWidth = useWindowDimensions().fontScale > 1;
 
   return (
     <View role={isTabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
@@ -27,7 +29,7 @@ export function SegmentedControl({
             key={option.value}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasContentWidth && styles.contentWidth]}
             {...roleProps}
           >
             <View style={[styles.segment, isSelected && styles[tone]]}>
@@ -50,7 +52,14 @@ export function SegmentedControl({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radii.field, backgroundColor: colors.surface },
-  target: { flex: 1, minHeight: sizes.headerButton, padding: spacing.xs },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    minHeight: sizes.headerButton,
+    padding: spacing.xs,
+  },
+  contentWidth: { flexBasis: 'auto' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

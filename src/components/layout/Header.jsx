@@ -1,14 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
 import { Text } from '../basics/Text';
 import { IconButton } from '../buttons/IconButton';
 
+// A toast starts at a fixed offset, and would cover the controls of a taller header.
+const MAX_TEXT_SCALE = 1.4;
+
 /** A centred title between two controls. `children` replace the title and fill the row. */
 export function Header({ title, subtitle, isProminent = false, onBack, left, right, children }) {
   const { t } = useTranslation();
-  const sideStyle = !children && styles.side;
+  const { fontScale } = useWindowDimensions();
+  // With large text, a text button on the right is wider than an equal share of the row.
+  const hasContentWidth = fontScale > 1 && Boolean(right);
+  const sideStyle = !children && [styles.side, hasContentWidth && styles.contentWidth];
 
   return (
     <View style={styles.header}>
@@ -22,25 +28,32 @@ export function Header({ title, subtitle, isProminent = false, onBack, left, rig
       {children ? (
         <View style={styles.fill}>{children}</View>
       ) : (
-        <View style={styles.titles}>
+        <View style={[styles.titles, !right && styles.wideTitles]}>
           {Boolean(title) && (
             <Text
               role="heading"
               variant={isProminent ? 'title' : 'heading'}
               align="center"
               numberOfLines={2}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
             >
               {title}
             </Text>
           )}
           {Boolean(subtitle) && (
-            <Text variant="caption" color="textMuted" align="center" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            >
               {subtitle}
             </Text>
           )}
         </View>
       )}
-      <View style={[sideStyle, styles.right]}>{right}</View>
+      <View style={[sideStyle, styles.right, !right && styles.emptySide]}>{right}</View>
     </View>
   );
 }
@@ -66,9 +79,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },
-  side: { flex: 1, minWidth: sizes.headerButton },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.headerButton },
+  contentWidth: { flexBasis: 'auto' },
   left: { flexDirection: 'row' },
   right: { flexDirection: 'row', justifyContent: 'flex-end' },
   titles: { flexShrink: 1, maxWidth: '57%' },
+  // Before it wraps, a long title extends into an empty right side.
+  wideTitles: { maxWidth: '74%' },
+  emptySide: { minWidth: 0 },
   fill: { flex: 1 },
 });

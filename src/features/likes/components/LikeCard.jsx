@@ -6,6 +6,8 @@ import { formatDetails, formatList } from '../../../i18n';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
 
 export const CARD_MARGIN = 6;
+// Larger text would cover the face. Profile Detail shows the same facts at the full text size.
+const MAX_TEXT_SCALE = 1.4;
 
 /** A cell of the likes grid. A received like, which has `onLike` and `onSkip`, shows both buttons. */
 export function LikeCard({ profile, onPress, onLike, onSkip }) {
@@ -43,8 +45,14 @@ export function LikeCard({ profile, onPress, onLike, onSkip }) {
             isVerified={isVerified}
             weight="bold"
             color="onFill"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
           />
-          <Text variant="caption" weight="medium" color="onFill">
+          <Text
+            variant="caption"
+            weight="medium"
+            color="onFill"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
             {details}
           </Text>
         </View>
