@@ -70,6 +70,20 @@ test('report queue', async ({ messages, moderator, openConsole }) => {
   await captureScreen(page, 'reports-confirmation');
 });
 
+test('empty report queue', async ({ messages, moderator, openConsole }) => {
+  const groups = await moderator.api.get('/moderation/reports');
+  for (const { targetUserId } of groups.items) {
+    const reports = await moderator.api.get(`/moderation/members/${targetUserId}/reports`);
+    for (const { id } of reports.items) {
+      await moderator.api.post(`/moderation/reports/${id}/resolve`, { action: 'dismiss' });
+    }
+  }
+  const page = await openConsole(moderator);
+  await page.getByRole('link', { name: messages['navigation.reports'] }).click();
+  await expect(page.getByText(messages['reports.emptyTitle'])).toBeVisible();
+  await captureScreen(page, 'reports-empty');
+});
+
 test('members and audit log', async ({ messages, moderator, openConsole }) => {
   const page = await openConsole(moderator);
   await expect(page.getByRole('img', { name: messages['image.document'] })).toBeVisible();
