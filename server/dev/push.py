@@ -42,4 +42,4 @@ def build_test_messages(session: Session, user_id: UUID) -> list[PushMessage]:
         actor_nickname="Test Golfer",
         match_id=None,
     )
-    return [build_push_message(notification, push_token) for push_token in push_tokens]
+    return [build_push_message(notification, row.token, row.language) for row in push_tokens]

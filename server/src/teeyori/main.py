@@ -100,4 +100,6 @@ def run_server(app: FastAPI, host: str, port: int) -> None:
             ws_max_size=MAX_PACKET_BYTES,
             # Compression costs each socket far more memory than its short messages save.
             ws_per_message_deflate=False,
+            # Engine.IO has its own heartbeat, which already closes unresponsive sockets.
+            ws_ping_interval=None,
         )

@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from teeyori.features.chat.sockets import acknowledge_send
+from teeyori.features.chat.sockets import SendEvent, acknowledge_events
 from teeyori.features.matches import service
 from tests.support.responses import fetch_items, fetch_json
 from tests.support.safety import insert_block
@@ -30,10 +30,21 @@ def build_send_payload(match_id, body="Tee time Saturday?", client_id=None):
     return {"matchId": str(match_id), "body": body, "clientId": str(client_id or uuid4())}
 
 
+def build_send_event(sender, match_id, body="Tee time Saturday?", client_id=None):
+    return SendEvent(sender.access_token, build_send_payload(match_id, body, client_id))
+
+
+def send_batch(context, events):
+    """Run the handler of `message:send` without a socket, and return its acknowledgements."""
+    return [
+        acknowledgement.model_dump(mode="json")
+        for acknowledgement in acknowledge_events(context, events)
+    ]
+
+
 def send_message(sender, match_id, body="Tee time Saturday?", client_id=None):
-    """Run the handler of `message:send` without a socket, and return its acknowledgement."""
-    payload = build_send_payload(match_id, body, client_id)
-    return acknowledge_send(sender.context, sender.access_token, payload).model_dump(mode="json")
+    event = build_send_event(sender, match_id, body, client_id)
+    return send_batch(sender.context, [event])[0]
 
 
 def get_match(client, member, match_id):

@@ -1,4 +1,5 @@
 import hmac
+from functools import cache
 from ipaddress import ip_network
 from pathlib import Path
 from typing import Literal
@@ -62,4 +63,10 @@ class Settings(BaseSettings):
 
     def derive_key(self, purpose: str) -> bytes:
         """Return a 32-byte key for `purpose`, so that no two uses of `secret_key` share a key."""
-        return hmac.digest(self.secret_key.get_secret_value().encode(), purpose.encode(), "sha256")
+        return compute_hmac(self.secret_key.get_secret_value(), purpose)
+
+
+# Every request and message derives a key, and `hmac.digest` releases the GIL.
+@cache
+def compute_hmac(key: str, message: str) -> bytes:
+    return hmac.digest(key.encode(), message.encode(), "sha256")

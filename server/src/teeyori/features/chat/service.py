@@ -32,7 +32,11 @@ MATCH_UPDATE = (
 def send_message(
     session: Session, sender_id: UUID, request: SendRequest, now: datetime
 ) -> MessageResponse:
-    """Store a message. A repeated `client_id` returns the stored one, whatever changed since."""
+    """Store a message. A repeated `client_id` returns the stored one, whatever changed since.
+
+    Every `DomainError` must precede the first write: the caller still commits the transaction,
+    which holds other members' messages.
+    """
     membership = lock_membership(session, sender_id, request.match_id)
     parameters = {"sender_id": sender_id, "client_id": request.client_id}
     if stored_message := session.connection().execute(SENT_MESSAGE_QUERY, parameters).first():

@@ -1,6 +1,6 @@
 from teeyori.adapters.push import PushMessage
 from teeyori.features.notifications.schemas import Notification, NotificationEvent
-from teeyori.models.notifications import Language, PushToken
+from teeyori.models.notifications import Language
 
 PUSH_TITLE = "Teeyori"
 
@@ -35,10 +35,10 @@ PUSH_BODIES = {
 }
 
 
-def build_push_message(notification: Notification, push_token: PushToken) -> PushMessage:
-    body = PUSH_BODIES[push_token.language][notification.event]
+def build_push_message(notification: Notification, token: str, language: Language) -> PushMessage:
+    body = PUSH_BODIES[language][notification.event]
     return PushMessage(
-        token=push_token.token,
+        token=token,
         title=PUSH_TITLE,
         body=body.format(name=notification.actor_nickname),
         data=notification.model_dump(mode="json", exclude_none=True),

@@ -59,8 +59,7 @@ def queue_notification(
     queue_socket_event(session, recipient_id, "notification:new", notification)
     for _, token, language in rows:
         if token is not None:
-            push_token = PushToken(token=token, language=language)
-            queue_push(session, build_push_message(notification, push_token))
+            queue_push(session, build_push_message(notification, token, language))
 
 
 def queue_account_update(session: Session, user_id: UUID) -> None:
