@@ -9,13 +9,14 @@ from typing import Annotated, NoReturn
 import typer
 from alembic.util import CommandError
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DatabaseError, OperationalError
 
 from teeyori.adapters.bundle import create_production_adapters
 from teeyori.backup import create_backup
 from teeyori.core.errors import DomainError
 from teeyori.core.logs import configure_logging
 from teeyori.core.settings import Settings
+from teeyori.database_import import import_database
 from teeyori.features.auth.schemas import Credentials
 from teeyori.features.auth.service import save_moderator
 from teeyori.main import create_app, run_server
@@ -95,6 +96,28 @@ def backup(directory: Annotated[Path, typer.Argument(help="A new or empty direct
     typer.echo(f"The backup is in {directory}.")
 
 
+@app.command()
+def import_sqlite(
+    path: Annotated[
+        Path, typer.Argument(exists=True, dir_okay=False, help="The file of a stopped server.")
+    ],
+) -> None:
+    """Copy every row of a SQLite file into the configured database, which must be empty."""
+    target = load_settings()
+    source = target.model_copy(update={"database_url": f"sqlite:///{path}"})
+    require_migrated_database(source)
+    require_migrated_database(target)
+    try:
+        row_counts = import_database(source, target)
+    except DomainError as error:
+        exit_with_error(error.detail)
+    except DatabaseError as error:
+        exit_with_error(f"the import failed and was rolled back: {error.orig}")
+    for table_name, row_count in row_counts.items():
+        typer.echo(f"{table_name}: {row_count}")
+    typer.echo("The import is complete.")
+
+
 def load_settings() -> Settings:
     try:
         settings = Settings()
@@ -126,7 +149,7 @@ def require_migrated_database(settings: Settings) -> None:
             exit_with_error(
                 f"the database {settings.get_database_url()} is not migrated: run `teeyori migrate`"
             )
-    except OperationalError as error:
+    except DatabaseError as error:
         exit_with_error(f"cannot open the database: {error.orig}")
 
 
