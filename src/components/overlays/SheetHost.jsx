@@ -43,7 +43,8 @@ export function SheetHost({ children }) {
         <View
           key={id}
           aria-hidden={id !== topSheet?.id}
-          style={[StyleSheet.absoluteFill, styles.layer]}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
         >
           <SheetPanel
             {...props}
@@ -58,5 +59,4 @@ export function SheetHost({ children }) {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  layer: { overflow: 'hidden' },
 });
