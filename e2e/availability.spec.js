@@ -12,13 +12,12 @@ test('the server saves the last day that Calendar offers', async ({ createMember
   const member = await createMember();
   const page = await openApp(member);
   await openCalendar(page, t);
-  const dayCell = await findCalendarDay(page, t, getLastPlannableDay());
+  const lastDay = getLastPlannableDay();
+  const dayCell = await findCalendarDay(page, t, lastDay);
 
   await dayCell.click();
 
-  await expect
-    .poll(() => fetchAvailability(member))
-    .toEqual([{ day: getLastPlannableDay(), slot: 'full' }]);
+  await expect.poll(() => fetchAvailability(member)).toEqual([{ day: lastDay, slot: 'full' }]);
 });
 
 test('an offline edit is not replayed on reconnection', async ({ createMember, openApp, t }) => {

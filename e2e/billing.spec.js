@@ -70,7 +70,8 @@ test('a purchase while billing is unreachable shows an error and changes nothing
   t,
 }) => {
   const man = await createMember({ gender: 'man' });
-  const page = await openApp(man);
+  // A refetch of the plans from the unreachable store would remove the Subscribe button.
+  const page = await openApp(man, { shouldAwaitSocket: true });
   await openFromProfileTab(page, t, 'Premium');
   await page.getByRole('radiogroup', { name: 'Plans' }).waitFor();
   await changeDeviceSettings(page, { isBillingUnreachable: true });

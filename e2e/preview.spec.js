@@ -30,7 +30,8 @@ test('the control panel shows the last mailed code', async ({ accounts, desktop 
 });
 
 test('the Offline switch disconnects the app', async ({ desktop, phone }) => {
-  await desktop.getByRole('button', { name: '@example.com' }).first().click();
+  await desktop.getByRole('button', { name: 'kenta@example.com' }).click();
+  await phone.getByRole('tab', { name: 'Discover' }).waitFor();
 
   await desktop.getByRole('switch', { name: 'Offline' }).check();
 

@@ -3,6 +3,7 @@ import { DEVICE_SETTINGS_KEY, TOKENS_KEY } from '../../dev/preview/storageKeys';
 
 const LOCALES = { en: 'en-US', ja: 'ja-JP' };
 const CONSOLE_TOKENS_KEY = 'tokens';
+const SOCKET_CONNECT_PACKET_PREFIX = '40';
 
 // Chromium itself logs each failed request, including those that the product expects and handles.
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
@@ -22,9 +23,23 @@ export function collectErrors(context, errors) {
   });
 }
 
+/** Resolves when the server accepts the next socket of `page`. The app then refetches its queries. */
+function waitForSocketConnection(page) {
+  return new Promise((resolve) => {
+    page.on('websocket', (webSocket) =>
+      webSocket.on('framereceived', ({ payload }) => {
+        if (payload.startsWith(SOCKET_CONNECT_PACKET_PREFIX)) {
+          resolve();
+        }
+      }),
+    );
+  });
+}
+
 /**
  * `beforeLaunch` receives the blank page, so that it can intercept the app's first requests. With
  * the default `deviceSettings`, notifications are already allowed, so no prompt follows a like.
+ * `shouldAwaitSocket` is for a test that the refetch at the socket's connection would disturb.
  */
 export async function openAppPage(
   createContext,
@@ -34,6 +49,7 @@ export async function openAppPage(
     language,
     screenSize,
     beforeLaunch,
+    shouldAwaitSocket = false,
     deviceSettings = { isNotificationPermissionRequested: true },
     ...contextOptions
   },
@@ -55,7 +71,7 @@ export async function openAppPage(
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await beforeLaunch?.(page);
-  await page.goto(url);
+  await Promise.all([shouldAwaitSocket && waitForSocketConnection(page), page.goto(url)]);
   return page;
 }
 
