@@ -1,10 +1,10 @@
 """Reads matches as one member sees them, in a constant number of queries per page."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, exists, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy.orm import Session, aliased
 
 from teeyori.core.pagination import Page, PageRequest, load_page
 from teeyori.features.matches.memberships import (
@@ -35,6 +35,44 @@ CATEGORY_FILTERS = {
     MatchCategory.UNACKNOWLEDGED: IS_MATCH_AVAILABLE & ~MatchMember.is_acknowledged,
 }
 
+PartnerMember = aliased(MatchMember, name="partner_member")
+LastMessage = aliased(Message, name="last_message")
+
+UNREAD_COUNT_QUERY = select(func.count()).where(
+    Message.match_id == MatchMember.match_id,
+    Message.sequence > MatchMember.read_sequence,
+    Message.sender_id != MatchMember.user_id,
+)
+TOTAL_UNREAD_COUNT_QUERY = UNREAD_COUNT_QUERY.where(
+    MatchMember.user_id == bindparam("user_id"), IS_MATCH_VISIBLE
+)
+MATCH_DETAILS_QUERY = (
+    select(
+        MatchMember.match_id,
+        Match.created_at,
+        Match.last_activity_at,
+        Match.closed_at,
+        MatchMember.is_acknowledged,
+        MatchMember.read_sequence,
+        PartnerMember.read_sequence.label("partner_read_sequence"),
+        UNREAD_COUNT_QUERY.label("unread_count"),
+        LastMessage,
+    )
+    .join_from(MatchMember, Match)
+    .join(
+        PartnerMember,
+        (PartnerMember.match_id == Match.id) & (PartnerMember.user_id == MatchMember.partner_id),
+    )
+    .outerjoin(
+        LastMessage,
+        (LastMessage.match_id == Match.id) & (LastMessage.sequence == Match.last_sequence),
+    )
+    .where(
+        MatchMember.user_id == bindparam("user_id"),
+        MatchMember.match_id.in_(bindparam("match_ids")),
+    )
+)
+
 
 def load_match_page(
     session: Session, viewer: Viewer, category: MatchCategory | None, page_request: PageRequest
@@ -59,48 +97,31 @@ def load_match(session: Session, viewer: Viewer, match_id: UUID) -> MatchRespons
 
 
 def count_unread_messages(session: Session, user_id: UUID) -> int:
-    return sum(count for _, count in session.execute(select_unread_counts(user_id)))
-
-
-def select_unread_counts(user_id: UUID) -> Select[UUID, int]:
-    """Select the id and the unread count of each match in which `user_id` has unread messages."""
-    return (
-        select(MatchMember.match_id, func.count())
-        .join(Message, Message.match_id == MatchMember.match_id)
-        .where(
-            MatchMember.user_id == user_id,
-            IS_MATCH_VISIBLE,
-            Message.sequence > MatchMember.read_sequence,
-            Message.sender_id != user_id,
-        )
-        .group_by(MatchMember.match_id)
-    )
+    return session.execute(TOTAL_UNREAD_COUNT_QUERY, {"user_id": user_id}).scalar_one()
 
 
 def load_match_responses(
     session: Session, viewer: Viewer, memberships: Sequence[Membership]
 ) -> list[MatchResponse]:
     match_ids = [membership.match_id for membership in memberships]
-    matches = load_matches(session, match_ids)
+    rows = session.execute(MATCH_DETAILS_QUERY, {"user_id": viewer.id, "match_ids": match_ids})
+    rows_by_match_id = {row.match_id: row for row in rows}
     partners = load_partners(session, viewer, memberships)
-    last_messages = load_last_messages(session, match_ids)
-    unread_counts = load_unread_counts(session, viewer.id, match_ids)
-    members = load_match_members(session, match_ids)
 
     def build_response(membership: Membership) -> MatchResponse:
-        match = matches[membership.match_id]
-        message = last_messages.get(match.id)
+        row = rows_by_match_id[membership.match_id]
+        message = MessageResponse.model_validate(row.last_message) if row.last_message else None
         return MatchResponse(
-            id=match.id,
+            id=row.match_id,
             partner=partners[membership.partner_id],
-            created_at=match.created_at,
-            last_activity_at=match.last_activity_at,
-            is_closed=match.closed_at is not None,
-            is_acknowledged=members[match.id, viewer.id].is_acknowledged,
+            created_at=row.created_at,
+            last_activity_at=row.last_activity_at,
+            is_closed=row.closed_at is not None,
+            is_acknowledged=row.is_acknowledged,
             last_message=redact_message(message, membership.verification) if message else None,
-            unread_count=unread_counts.get(match.id, 0),
-            read_sequence=members[match.id, viewer.id].read_sequence,
-            partner_read_sequence=members[match.id, membership.partner_id].read_sequence,
+            unread_count=row.unread_count,
+            read_sequence=row.read_sequence,
+            partner_read_sequence=row.partner_read_sequence,
             send_restrictions=get_send_restrictions(membership, viewer.now),
         )
 
@@ -124,33 +145,3 @@ def load_partners(
         )
         for partner_id in partner_ids
     }
-
-
-def load_matches(session: Session, match_ids: Collection[UUID]) -> dict[UUID, Match]:
-    matches = session.scalars(select(Match).where(Match.id.in_(match_ids)))
-    return {match.id: match for match in matches}
-
-
-def load_last_messages(
-    session: Session, match_ids: Collection[UUID]
-) -> dict[UUID, MessageResponse]:
-    messages = session.scalars(
-        select(Message)
-        .join_from(Match, Message)
-        .where(Match.id.in_(match_ids), Message.sequence == Match.last_sequence)
-    )
-    return {message.match_id: MessageResponse.model_validate(message) for message in messages}
-
-
-def load_unread_counts(
-    session: Session, user_id: UUID, match_ids: Collection[UUID]
-) -> dict[UUID, int]:
-    statement = select_unread_counts(user_id).where(MatchMember.match_id.in_(match_ids))
-    return dict(session.execute(statement).all())
-
-
-def load_match_members(
-    session: Session, match_ids: Collection[UUID]
-) -> dict[tuple[UUID, UUID], MatchMember]:
-    members = session.scalars(select(MatchMember).where(MatchMember.match_id.in_(match_ids)))
-    return {(member.match_id, member.user_id): member for member in members}
