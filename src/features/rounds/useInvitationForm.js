@@ -9,7 +9,7 @@ import { useInvitationDraftStore } from './store';
 import { invitationSchema } from './validation';
 
 /** `closeForm` saves the values as the draft of `matchId` and calls `onClose`. */
-export function useInvitationForm(matchId, onClose) {
+export function useInvitationForm(matchId, isOpen, onClose) {
   const draft = useInvitationDraftStore((drafts) => drafts[matchId]);
   const proposal = useProposeRound(matchId);
   const form = useForm({
@@ -29,15 +29,17 @@ export function useInvitationForm(matchId, onClose) {
     closeForm();
   }
 
-  function showSubmitError(error) {
+  function showSubmitError(error, toastOptions) {
     if (error.isConnectionError) {
-      showErrorToast(error);
+      showErrorToast(error, toastOptions);
     } else {
       form.setError('root', { message: getErrorMessage(error) });
     }
   }
 
-  const submitForm = useFormSubmit(form, sendInvitation, showSubmitError);
+  const submitForm = useFormSubmit(form, sendInvitation, showSubmitError, {
+    isRetryEnabled: isOpen,
+  });
 
   return { control: form.control, errors: form.formState.errors, submitForm, closeForm };
 }

@@ -8,7 +8,7 @@ import { ScheduleFields } from './ScheduleFields';
 
 export function RoundInvitationSheet({ isOpen, onClose, match }) {
   const { t } = useTranslation('rounds');
-  const { control, errors, submitForm, closeForm } = useInvitationForm(match.id, onClose);
+  const { control, errors, submitForm, closeForm } = useInvitationForm(match.id, isOpen, onClose);
   const hasErrors = Object.keys(errors).length > 0;
 
   return (

@@ -189,6 +189,32 @@ test('an offline invitation fails with a toast and is not replayed', async () =>
   expect(fakeApi.getRequests(PROPOSAL_ROUTE)).toEqual([]);
 });
 
+async function failInvitationOffline() {
+  const { user } = await renderInvitation();
+  await fillRequiredFields(user);
+  await fakeNetwork.setOnline(false);
+  await pressButton(user, 'Send invitation');
+  await screen.findByRole('button', { name: 'Retry' });
+  return { user };
+}
+
+test('Retry sends an invitation that failed offline', async () => {
+  const { user } = await failInvitationOffline();
+  await fakeNetwork.setOnline(true);
+
+  await pressButton(user, 'Retry');
+
+  expect(await screen.findByText('Invitation sent')).toBeOnTheScreen();
+});
+
+test('closing the sheet hides Retry', async () => {
+  const { user } = await failInvitationOffline();
+
+  await pressButton(user, 'Dismiss sheet');
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
+});
+
 test('restores the draft after a visit to another conversation', async () => {
   const { user, match } = await renderInvitation();
   await fillRequiredFields(user);
