@@ -32,7 +32,7 @@ export { SelectField } from './fields/SelectField';
 export { SwitchRow } from './fields/SwitchRow';
 export { TextField } from './fields/TextField';
 export { FormScreen } from './layout/FormScreen';
-export { Header, LargeHeader } from './layout/Header';
+export { Header, LargeHeader, MAX_HEADER_TEXT_SCALE } from './layout/Header';
 export { PageIntro } from './layout/PageIntro';
 export { Screen } from './layout/Screen';
 export { SectionTitle } from './layout/SectionTitle';

@@ -16,7 +16,7 @@ const MINUTES_PER_HOUR = 60;
 
 /**
  * @param {string} day `YYYY-MM-DD`.
- * @param {'weekday'|'dayOfMonth'|'short'|'chip'|'monthDay'|'medium'|'long'|'full'|'month'} [format]
+ * @param {'weekday'|'dayOfMonth'|'short'|'monthDay'|'medium'|'long'|'full'|'month'} [format]
  */
 export function formatDay(day, format = 'medium') {
   return parseDay(day)

@@ -13,7 +13,7 @@ afterEach(async () => {
 });
 
 test.each([
-  ['en', 'short', 'Sat 16'],
+  ['en', 'short', 'Sat, Jan 16'],
   ['en', 'medium', 'Sat, Jan 16'],
   ['ja', 'short', '1/16(土)'],
   ['ja', 'long', '2027年1月16日'],

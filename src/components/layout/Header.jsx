@@ -6,7 +6,7 @@ import { Text } from '../basics/Text';
 import { IconButton } from '../buttons/IconButton';
 
 // A toast starts at a fixed offset, and would cover the controls of a taller header.
-const MAX_TEXT_SCALE = 1.4;
+export const MAX_HEADER_TEXT_SCALE = 1.4;
 
 /** A centred title between two controls. `children` replace the title and fill the row. */
 export function Header({ title, subtitle, isProminent = false, onBack, left, right, children }) {
@@ -35,7 +35,7 @@ export function Header({ title, subtitle, isProminent = false, onBack, left, rig
               variant={isProminent ? 'title' : 'heading'}
               align="center"
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
             >
               {title}
             </Text>
@@ -46,7 +46,7 @@ export function Header({ title, subtitle, isProminent = false, onBack, left, rig
               color="textMuted"
               align="center"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
             >
               {subtitle}
             </Text>

@@ -14,7 +14,7 @@ export function formatSharedDays(sharedDays, selectedDay) {
   const { day } = sharedDays.find((sharedDay) => sharedDay.day === selectedDay) ?? sharedDays[0];
   const otherDayCount = sharedDays.length - 1;
   return i18n.t(`candidates:reasons.${otherDayCount > 0 ? 'sharedDays' : 'sharedDay'}`, {
-    day: formatDay(day, 'chip'),
+    day: formatDay(day, 'short'),
     otherDayCount,
   });
 }

@@ -39,7 +39,7 @@ export function DayRow({ days, isLoaded, selectedDay, onSelectDay, onOpenCalenda
         {days.map((day) => (
           <Chip
             key={day}
-            label={formatDay(day, 'chip')}
+            label={formatDay(day, 'short')}
             aria-label={formatDay(day, 'full')}
             isSelected={day === selectedDay}
             onPress={() => onSelectDay(day)}

@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Avatar, Header, IconButton, MemberName, Text, Touchable } from '../../../components';
+import {
+  Avatar,
+  Header,
+  IconButton,
+  MAX_HEADER_TEXT_SCALE,
+  MemberName,
+  Text,
+  Touchable,
+} from '../../../components';
 import { formatDay, formatList } from '../../../i18n';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 import { getPartnerName, getPartnerThumbnailUrl } from '../partner';
@@ -57,9 +65,20 @@ export function ConversationHeader({ match, onBack, onOpenProfile, onReport, onO
             <Avatar url={getPartnerThumbnailUrl(match)} size={sizes.touchTarget} />
           )}
           <View style={styles.texts}>
-            <MemberName variant="heading" nickname={nickname} isVerified={profile?.isVerified} />
+            <MemberName
+              variant="heading"
+              nickname={nickname}
+              isVerified={profile?.isVerified}
+              maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+            />
             {sharedDays && (
-              <Text variant="caption" weight="semibold" color="success" numberOfLines={2}>
+              <Text
+                variant="caption"
+                weight="semibold"
+                color="success"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+              >
                 {sharedDays}
               </Text>
             )}

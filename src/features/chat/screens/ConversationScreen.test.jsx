@@ -23,7 +23,7 @@ describe('header', () => {
 
     await renderConversation(serveConversation(buildMatch({ profile: { overlappingDays } })));
 
-    expect(screen.getByText('Both free Sat 16 +1')).toBeOnTheScreen();
+    expect(screen.getByText('Both free Sat, Jan 16 +1')).toBeOnTheScreen();
   });
 
   test("opens the partner's profile", async () => {

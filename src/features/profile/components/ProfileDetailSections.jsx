@@ -69,7 +69,7 @@ function SharedDays({ days }) {
           <Tag
             key={day}
             variant="success"
-            label={formatDetails([formatDay(day, 'chip'), t(`golf:shortSlots.${slot}`)])}
+            label={formatDetails([formatDay(day, 'short'), t(`golf:shortSlots.${slot}`)])}
           />
         ))}
       </View>
