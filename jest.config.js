@@ -32,4 +32,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file loads React Native's lazy modules, which is slow with a cold cache.
   testTimeout: 120_000,
+  // A worker's heap grows with each test file. Above a gigabyte, freeing it at exit takes longer
+  // than the 500 ms after which Jest kills the worker and reports a leak.
+  workerIdleMemoryLimit: '500MB',
 };
