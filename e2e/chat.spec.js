@@ -1,6 +1,6 @@
 import { expect, goOffline, goOnline, purchasePremium, sendMessage, test } from './support';
 import { createMatchedPair, openConversation, submitMessage } from './support/chat';
-import { proposeRound } from './support/rounds';
+import { createAcceptedRound, proposeRound } from './support/rounds';
 
 /** Sends the messages "1" to `messageCount`, and returns their bodies. */
 async function sendNumberedMessages(member, matchId, messageCount) {
@@ -159,6 +159,25 @@ test('blocking from the menu removes the conversation', async ({ createMember, o
   await page.getByRole('dialog', { name: /Block/ }).getByRole('button', { name: 'Block' }).click();
 
   await expect(page.getByText('No matches yet')).toBeVisible();
+});
+
+test('the sheet of a round stays open when its row is recycled', async ({
+  createMember,
+  openApp,
+  t,
+}) => {
+  const { woman, man, match } = await createMatchedPair(createMember, { hasPremium: true });
+  await createAcceptedRound(woman, man, match.id);
+  const page = await openApp(man);
+  await openConversation(page, t, 'Aoi');
+  await page.getByRole('button', { name: 'Share or cancel' }).click();
+
+  await sendNumberedMessages(woman, match.id, 40);
+  await proposeRound(woman, match.id, { course: 'Minato Links' });
+
+  await expect(page.getByText('Minato Links', { exact: true })).toBeAttached();
+  await expect(page.getByRole('dialog')).toContainText('Hiyori Hills Golf Club');
+  await expect(page.getByRole('dialog')).toBeInViewport();
 });
 
 test('a long URL wraps inside its bubble', async ({ createMember, openApp, t }) => {

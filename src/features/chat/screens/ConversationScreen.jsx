@@ -7,6 +7,7 @@ import { EmptyState, ErrorState, Header, Screen, showErrorToast } from '../../..
 import { ROUTES } from '../../../routes/names';
 import { RoundCard } from '../../rounds/components/RoundCard';
 import { RoundInvitationSheet } from '../../rounds/components/RoundInvitationSheet';
+import { RoundSheetProvider } from '../../rounds/components/RoundSheetProvider';
 import { BlockConfirmationSheet } from '../../safety/components/BlockConfirmationSheet';
 import { ReportSheet } from '../../safety/components/ReportSheet';
 import { Composer } from '../components/Composer';
@@ -85,7 +86,9 @@ function Conversation({ match, navigation, onBlocked }) {
       }
     >
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.body}>
-        <MessageList match={match} RoundCard={RoundCard} />
+        <RoundSheetProvider match={match}>
+          <MessageList match={match} RoundCard={RoundCard} />
+        </RoundSheetProvider>
         {canSend ? (
           <Composer matchId={match.id} onInvite={() => setOpenSheet('invitation')} />
         ) : (

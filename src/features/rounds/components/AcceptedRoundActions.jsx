@@ -1,29 +1,19 @@
-import { useState } from 'react';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components';
-import { RoundDetailSheet } from './RoundDetailSheet';
+import { OpenRoundSheetContext } from '../sheetContext';
 
-export function AcceptedRoundActions({ round, match }) {
+export function AcceptedRoundActions({ round }) {
   const { t } = useTranslation('rounds');
-  const [isOpen, setIsOpen] = useState(false);
-  const { nickname, profile } = match.partner;
+  const openSheet = useContext(OpenRoundSheetContext);
 
   return (
-    <>
-      <Button
-        isCompact
-        variant="tinted"
-        label={t('card.details')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <RoundDetailSheet
-          round={round}
-          partner={{ nickname, isVerified: profile?.isVerified, photo: profile?.photos[0] }}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <Button
+      isCompact
+      variant="tinted"
+      label={t('card.details')}
+      onPress={() => openSheet({ name: 'details', roundId: round.id })}
+    />
   );
 }

@@ -1,32 +1,17 @@
-import { useState } from 'react';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ConfirmationSheet, showErrorToast, Text } from '../../../components';
-import { usePlatform } from '../../../platform';
+import { Button, Text } from '../../../components';
 import { spacing } from '../../../theme';
-import { useAcceptRound, useDeclineRound } from '../queries';
+import { OpenRoundSheetContext } from '../sheetContext';
+import { useInvitationAcceptance } from '../useInvitationAcceptance';
 
 /** `restriction` is the match's first send restriction, which prevents accepting but not declining. */
 export function InviteeActions({ round, restriction }) {
   const { t } = useTranslation('rounds');
-  const { haptics } = usePlatform();
-  const [openSheet, setOpenSheet] = useState(null);
-  const acceptMutation = useAcceptRound(round.id);
-  const declineMutation = useDeclineRound(round.id);
-
-  async function acceptInvitation({ confirmSameDay }) {
-    try {
-      await acceptMutation.mutateAsync({ confirmSameDay });
-      haptics.triggerFeedback('success');
-    } catch (error) {
-      if (error.code === 'round_on_same_day') {
-        setOpenSheet('sameDay');
-      } else {
-        showErrorToast(error);
-      }
-    }
-  }
+  const openSheet = useContext(OpenRoundSheetContext);
+  const acceptInvitation = useInvitationAcceptance(round.id);
 
   return (
     <>
@@ -40,7 +25,7 @@ export function InviteeActions({ round, restriction }) {
           isCompact
           variant="tinted"
           label={t('card.decline')}
-          onPress={() => setOpenSheet('decline')}
+          onPress={() => openSheet({ name: 'decline', roundId: round.id })}
           style={styles.button}
         />
         <Button
@@ -52,26 +37,6 @@ export function InviteeActions({ round, restriction }) {
           style={styles.button}
         />
       </View>
-      <ConfirmationSheet
-        isOpen={openSheet === 'sameDay'}
-        onClose={() => setOpenSheet(null)}
-        title={t('sameDay.title')}
-        message={t('sameDay.message')}
-        confirmLabel={t('sameDay.confirm')}
-        cancelLabel={t('notNow')}
-        onConfirm={() => acceptInvitation({ confirmSameDay: true })}
-      />
-      <ConfirmationSheet
-        isDestructive
-        isOpen={openSheet === 'decline'}
-        onClose={() => setOpenSheet(null)}
-        title={t('decline.title')}
-        message={t('decline.message')}
-        confirmLabel={t('decline.confirm')}
-        cancelLabel={t('notNow')}
-        isLoading={declineMutation.isPending}
-        onConfirm={declineMutation.mutate}
-      />
     </>
   );
 }

@@ -1,12 +1,12 @@
-import { useState } from 'react';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Text } from '../../../components';
-import { CancellationSheet } from './CancellationSheet';
+import { OpenRoundSheetContext } from '../sheetContext';
 
 export function ProposerActions({ round, partnerName }) {
   const { t } = useTranslation('rounds');
-  const [isConfirming, setIsConfirming] = useState(false);
+  const openSheet = useContext(OpenRoundSheetContext);
 
   return (
     <>
@@ -17,13 +17,7 @@ export function ProposerActions({ round, partnerName }) {
         isCompact
         variant="tinted"
         label={t('cancellation.proposed.action')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <CancellationSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        round={round}
-        partnerName={partnerName}
+        onPress={() => openSheet({ name: 'withdrawal', roundId: round.id })}
       />
     </>
   );

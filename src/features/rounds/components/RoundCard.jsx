@@ -12,7 +12,10 @@ import { ProposerActions } from './ProposerActions';
 import { RoundSkeleton } from './RoundSkeleton';
 import { RoundSummary } from './RoundSummary';
 
-/** The invitation `roundId` in the conversation of `match`, with the actions that its state allows. */
+/**
+ * The invitation `roundId` in the conversation of `match`, with the actions that its state allows.
+ * Render it inside a `RoundSheetProvider`.
+ */
 export function RoundCard({ roundId, match }) {
   const { t } = useTranslation('rounds');
   const styles = useStyles();
@@ -65,7 +68,7 @@ function LoadedRound({ round, match }) {
       {status === 'proposed' && !isInvitee && (
         <ProposerActions round={round} partnerName={partnerName} />
       )}
-      {status === 'accepted' && <AcceptedRoundActions round={round} match={match} />}
+      {status === 'accepted' && <AcceptedRoundActions round={round} />}
     </>
   );
 }

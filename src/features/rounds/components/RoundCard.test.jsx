@@ -12,6 +12,7 @@ import { buildMatch, currentUser } from '../../chat/testing';
 import { useRoundEvents } from '../events';
 import { buildRound } from '../testing';
 import { RoundCard } from './RoundCard';
+import { RoundSheetProvider } from './RoundSheetProvider';
 
 const ROUND_ROUTE = 'GET /rounds/:roundId';
 const ACCEPT_ROUTE = 'POST /rounds/:roundId/accept';
@@ -30,7 +31,11 @@ function serveRound(round) {
 }
 
 function renderCard(round, { sendRestrictions = [] } = {}) {
-  const CardScreen = () => <RoundCard roundId={round.id} match={{ ...match, sendRestrictions }} />;
+  const CardScreen = () => (
+    <RoundSheetProvider match={match}>
+      <RoundCard roundId={round.id} match={{ ...match, sendRestrictions }} />
+    </RoundSheetProvider>
+  );
   return renderScreen(CardScreen, { currentUser, useEvents: useRoundEvents });
 }
 
@@ -101,6 +106,17 @@ test('the proposer cancels the invitation after a confirmation', async () => {
 
   expect(await screen.findByText('Canceled')).toBeOnTheScreen();
   expect(screen.getByText('Invitation canceled')).toBeOnTheScreen();
+});
+
+test('closes the cancellation sheet when the partner accepts', async () => {
+  const { user } = await renderCard(serveRound(sentRound));
+  await pressButton(user, 'Cancel invitation');
+  await screen.findByText('Cancel this invitation?');
+
+  await fakeSocket.emit('round:updated', serveRound({ ...sentRound, state: 'accepted' }));
+
+  expect(await screen.findByRole('button', { name: 'Share or cancel' })).toBeOnTheScreen();
+  expect(screen.queryByText('Cancel this round?')).not.toBeOnTheScreen();
 });
 
 test('shows the stored state when events arrive out of order', async () => {
