@@ -43,8 +43,8 @@ def test_body_over_the_limit_is_too_long(sender, match_id):
 
 @pytest.mark.parametrize(
     "body",
-    ["", " \u3000\n", "\u200b", "a\x00b", "\ud800", None, 5],
-    ids=["empty", "whitespace", "invisible", "nul", "lone-surrogate", "null", "number"],
+    ["", " \u3000\n", "\u200b", "a\x00b", "\ud800", b"a\x00b", None, 5],
+    ids=["empty", "whitespace", "invisible", "nul", "lone-surrogate", "bytes", "null", "number"],
 )
 def test_unusable_body_is_refused(sender, match_id, body):
     acknowledgement = send_message(sender, match_id, body)

@@ -39,7 +39,8 @@ class SendRequest(RequestModel, SocketPayload):
 
     match_id: UUID
     client_id: UUID
-    body: Text
+    # Socket.IO can deliver bytes, which lax mode would decode after the check for NUL.
+    body: Text = Field(strict=True)
 
 
 class SendSuccess(SocketPayload):
